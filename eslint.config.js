@@ -1,0 +1,53 @@
+import reactConfig from 'eslint-config-expo/flat/utils/react.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'mobile/jest/**'];
+
+function restrictImports(workspace, group) {
+  const message = `The ${workspace} workspace must not import this. See docs/architecture.md.`;
+  return {
+    files: [`${workspace}/**/*.{ts,tsx}`],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group, message },
+            { regex: '\\.\\./(core|mobile|server|web|dev)/', message },
+          ],
+        },
+      ],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'artifacts/', 'mobile/{ios,android}/']),
+  typescript.configs.strictTypeChecked,
+  {
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      eqeqeq: 'error',
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-import-type-side-effects': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    },
+  },
+  { files: ['{mobile,web,dev/preview}/**/*.{ts,tsx}'], extends: [reactConfig] },
+  restrictImports('core', ['@levelmark/*', 'node:*', 'react', 'react-*', 'expo', 'expo-*']),
+  restrictImports('mobile', ['@levelmark/*', '!@levelmark/core']),
+  restrictImports('server', ['@levelmark/*', '!@levelmark/core']),
+  restrictImports('web', ['@levelmark/*', '!@levelmark/core']),
+  {
+    files: [...TEST_FILES, '**/*.{js,cjs}'],
+    extends: [typescript.configs.disableTypeChecked],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+);
