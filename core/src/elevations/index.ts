@@ -1,0 +1,2 @@
+export * from './computeElevations';
+export * from './nodeId';

@@ -1,0 +1,4 @@
+export * from './labels';
+export * from './primitives';
+export * from './svg';
+export * from './viewport';

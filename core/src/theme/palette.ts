@@ -1,0 +1,22 @@
+/** The colours shared by the app, the web site, the drawings and the report. */
+export const PALETTE = {
+  brand: '#134686',
+  brandPressed: '#0E3566',
+  selection: '#0060FE',
+  background: '#F2F5F8',
+  surface: '#FFFFFF',
+  divider: '#E1E6EC',
+  brandTint: '#EAF5FF',
+  iconTile: '#DFEFFF',
+  outline: '#A1C0DD',
+  text: '#14202E',
+  secondaryText: '#5B6776',
+  mutedLine: '#8793A1',
+  disabled: '#B4BEC9',
+  success: '#0B7A3E',
+  successFill: '#E2F6EA',
+  warning: '#856404',
+  warningFill: '#FFF3CD',
+  danger: '#C50F1F',
+  dangerFill: '#FDE7E9',
+} as const;

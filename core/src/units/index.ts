@@ -1,0 +1,3 @@
+export * from './conversion';
+export * from './dates';
+export * from './format';
