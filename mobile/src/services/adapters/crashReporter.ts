@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  setUserId: (memberId: string) => void;
+  recordError: (error: Error) => void;
+}

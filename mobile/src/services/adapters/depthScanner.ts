@@ -1,0 +1,3 @@
+export interface DepthScanner {
+  isSupported: () => boolean;
+}
