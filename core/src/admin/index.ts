@@ -1,1 +1,4 @@
-export {};
+export * from './accounts';
+export * from './companySettings';
+export * from './projectTable';
+export { cleanTypedText } from './typedText';

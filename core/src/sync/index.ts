@@ -1,1 +1,4 @@
-export {};
+export * from './pullPage';
+export * from './resolvePush';
+export { getVersionedRecord, type PushContext, type ServerRecord } from './serverRecord';
+export { getSurveyUsage } from './surveyLimits';

@@ -1,0 +1,66 @@
+import type { AuthoredRecord, Change } from '../api/sync';
+import { hasEqualContent, type SyncedRecord } from '../records/syncedRecord';
+import { findProjectRejection, findRecordRejection } from './rejections';
+import { applyServerFields } from './serverFields';
+import type { ChangeRejection, PushContext, ServerRecord } from './serverRecord';
+
+/** What the server does with a change. A `loser` makes the result a conflict. */
+type Resolution =
+  | { action: 'reject'; rejection: ChangeRejection }
+  | { action: 'keep'; current: ServerRecord; loser?: AuthoredRecord }
+  | { action: 'write'; winner: AuthoredRecord; loser?: AuthoredRecord };
+
+function resolveConflict(
+  incoming: AuthoredRecord,
+  baseVersion: number,
+  stored: ServerRecord,
+): Resolution {
+  if (hasEqualContent(incoming.record, stored.record)) return { action: 'keep', current: stored };
+  const hasSeenLastEdit = baseVersion >= stored.editVersion && baseVersion <= stored.version;
+  if (hasSeenLastEdit) return { action: 'write', winner: incoming };
+  if (incoming.record.updatedAt < stored.record.updatedAt) {
+    return { action: 'keep', current: stored, loser: incoming };
+  }
+  const loser = { record: stored.record, updatedBy: stored.updatedBy };
+  return { action: 'write', winner: incoming, loser };
+}
+
+/** A restore always undeletes the project. Only its other fields can conflict. */
+function resolveRestore(
+  incoming: AuthoredRecord,
+  baseVersion: number,
+  undeleted: ServerRecord,
+): Resolution {
+  const resolution = resolveConflict(incoming, baseVersion, undeleted);
+  if (resolution.action !== 'keep') return resolution;
+  return resolution.loser
+    ? { action: 'write', winner: undeleted, loser: resolution.loser }
+    : { action: 'write', winner: incoming };
+}
+
+/** Decides one valid `change`, given the `stored` record of its id and its stored `project`. */
+export function resolveChange(
+  change: Change & { record: SyncedRecord },
+  stored: ServerRecord | undefined,
+  project: SyncedRecord | undefined,
+  context: PushContext,
+): Resolution {
+  const record = applyServerFields(change.record, stored?.record, context);
+  const incoming = { record, updatedBy: context.memberId };
+  const recordRejection = findRecordRejection(record, stored?.record);
+  if (recordRejection) return { action: 'reject', rejection: recordRejection };
+
+  if (stored && hasEqualContent(record, stored.record)) return { action: 'keep', current: stored };
+  if (stored?.record.recordType === 'project' && stored.record.deleted) {
+    if (stored.record.isPurged && record.deleted) return { action: 'keep', current: stored };
+    if (!stored.record.isPurged && !record.deleted && change.isRestore) {
+      const undeleted = { ...stored.record, deleted: false, deletedAt: undefined };
+      return resolveRestore(incoming, change.baseVersion, { ...stored, record: undeleted });
+    }
+  }
+
+  const projectRejection = findProjectRejection(record, project);
+  if (projectRejection) return { action: 'reject', rejection: projectRejection };
+  if (!stored) return { action: 'write', winner: incoming };
+  return resolveConflict(incoming, change.baseVersion, stored);
+}
