@@ -1,1 +1,4 @@
-export {};
+export * from './coordinates';
+export * from './describeSiteConditions';
+export * from './parseCoordinates';
+export * from './selectSiteConditions';

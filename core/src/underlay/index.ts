@@ -1,1 +1,3 @@
-export {};
+export * from './attachUnderlay';
+export * from './rescalePlan';
+export * from './underlayLayer';
