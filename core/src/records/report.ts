@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, projectRecordFields, timestampSchema } from './fields';
+import { idSchema, projectRecordFields, textSchema, timestampSchema } from './fields';
 
-const MAX_SURVEYS_PER_REPORT = 50;
+export const MAX_SURVEYS_PER_REPORT = 50;
 
 export const reportSectionSchema = z.enum([
   'plan',
@@ -19,7 +19,12 @@ export const reportSchema = z.object({
   ...projectRecordFields,
   surveyIds: z.array(idSchema).min(1).max(MAX_SURVEYS_PER_REPORT),
   sections: z.array(reportSectionSchema).max(reportSectionSchema.options.length),
+  /** The message to the homeowner. */
+  message: textSchema.optional(),
   mediaId: idSchema,
+  pageCount: z.int().positive().optional(),
+  /** A hash of the surveys as they were printed, which reveals a later edit. */
+  sourceHash: z.string().max(64).optional(),
   createdAt: timestampSchema,
   // Only the server sets the three share fields.
   shareToken: z.string().length(24).optional(),
