@@ -1,1 +1,13 @@
-export {};
+export * from './cracks';
+export * from './drawing';
+export { buildCracksScene } from './scene/cracksScene';
+export { buildDimensionsScene } from './scene/dimensionsScene';
+export { buildDoorsScene } from './scene/doorsScene';
+export { buildPhotoPinsScene, buildSymbolsScene } from './scene/markersScene';
+export { buildNorthArrowScene } from './scene/northArrowScene';
+export { buildNotesScene } from './scene/notesScene';
+export { buildFloorScene, buildOutlineScene } from './scene/outlineScene';
+export * from './scene/planScene';
+export { buildRoomLabelsScene, buildRoomsScene } from './scene/roomsScene';
+export * from './scene/scaleBarScene';
+export * from './starterSymbols';

@@ -1,0 +1,78 @@
+import { minBy } from 'es-toolkit';
+
+import { type Bounds, expandBounds, getBounds } from '../geometry/bounds';
+import { getPolygonArea, isPointInPolygon } from '../geometry/polygon';
+import type { PlanSymbol } from '../records/company';
+import type { SurveyContent } from '../records/content';
+import type { Point } from '../records/fields';
+import type { Plan } from '../records/plan';
+import type { PlanItem } from '../records/planItem';
+import type { Survey } from '../records/survey';
+import { createSurveyRecordBase } from '../records/syncedRecord';
+
+const PHOTO_PIN_MARGIN_M = 5;
+const EMPTY_PLAN_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 14, maxY: 14 };
+
+/** The records of a survey that are drawn on its plan. */
+export type PlanDrawing = Pick<SurveyContent, 'plan' | 'planItems' | 'photoPins'>;
+
+export function createPlanItem(
+  survey: Survey,
+  id: string,
+  fields: Pick<PlanItem, 'kind' | 'points'> & Partial<PlanItem>,
+): PlanItem {
+  return { recordType: 'planItem', label: '', ...fields, ...createSurveyRecordBase(survey, id) };
+}
+
+export function filterItemsByKind(
+  planItems: readonly PlanItem[],
+  kind: PlanItem['kind'],
+): PlanItem[] {
+  return planItems.filter((item) => item.kind === kind);
+}
+
+/** Returns the first point of `item`, which is the position of a symbol or a note. */
+export function getItemPosition(item: PlanItem): Point {
+  const [position] = item.points;
+  if (!position) throw new Error(`Plan item ${item.id} must have at least 1 point, received 0`);
+  return position;
+}
+
+function listDrawnPoints({ plan, planItems }: PlanDrawing): Point[] {
+  return [...plan.outline, ...planItems.flatMap((item) => item.points)];
+}
+
+/** Returns the bounding box of everything on the plan; for an empty plan, a house-sized square. */
+export function getPlanBounds(drawing: PlanDrawing): Bounds {
+  const points = [...listDrawnPoints(drawing), ...drawing.photoPins];
+  return points.length === 0 ? EMPTY_PLAN_BOUNDS : getBounds(points);
+}
+
+/** Pins do not count as drawing here, or each one would extend the bounds for the next. */
+export function getPhotoPinBounds(drawing: PlanDrawing): Bounds {
+  return expandBounds(getPlanBounds({ ...drawing, photoPins: [] }), PHOTO_PIN_MARGIN_M);
+}
+
+export function getPlanAreaM2(plan: Plan): number | undefined {
+  return plan.isScaled && plan.outline.length > 0 ? getPolygonArea(plan.outline) : undefined;
+}
+
+/** Returns the smallest room that contains `point`, so that a closet wins over its bedroom. */
+export function findRoomAt(point: Point, planItems: readonly PlanItem[]): PlanItem | undefined {
+  const rooms = filterItemsByKind(planItems, 'room').filter((room) =>
+    isPointInPolygon(point, room.points),
+  );
+  return minBy(rooms, (room) => getPolygonArea(room.points));
+}
+
+export function listUsedSymbols(
+  planItems: readonly PlanItem[],
+  symbols: readonly PlanSymbol[],
+): { symbol: PlanSymbol; itemCount: number }[] {
+  return symbols
+    .map((symbol) => ({
+      symbol,
+      itemCount: planItems.filter((item) => item.symbolId === symbol.id).length,
+    }))
+    .filter(({ itemCount }) => itemCount > 0);
+}

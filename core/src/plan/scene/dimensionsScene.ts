@@ -1,0 +1,130 @@
+import { orderBy } from 'es-toolkit';
+
+import { type Bounds, getBounds } from '../../geometry/bounds';
+import { addPoints, getAngleDeg, rotatePoint, scalePoint } from '../../geometry/point';
+import { isPolygonClockwise } from '../../geometry/polygon';
+import { getSegmentLength, type Segment } from '../../geometry/segment';
+import { listWalls, type Wall } from '../../geometry/walls';
+import type { UnitSystem } from '../../records/company';
+import type { Point } from '../../records/fields';
+import type { Plan } from '../../records/plan';
+import { createLabel, estimateTextWidthPx, removeOverlappingLabels } from '../../scene/labels';
+import { buildPolylinePath, type Primitive, roundPixel, type Scene } from '../../scene/primitives';
+import { convertToScreen, type Viewport } from '../../scene/viewport';
+import { PALETTE } from '../../theme/palette';
+import { formatLength } from '../../units/format';
+import { getLeftNormal, getMidpoint } from '../segments';
+
+const LINE_OFFSET_PX = 20;
+const FONT_SIZE_PX = 11;
+const LABEL_HEIGHT_PX = 16;
+const LABEL_PADDING_PX = 3;
+const TICK_RADIUS_PX = 4;
+
+/** A wall's dimension line and label, in screen pixels. */
+interface Dimension<Measured extends Segment> {
+  wall: Measured;
+  line: Segment;
+  text: string;
+  labelWidthPx: number;
+  labelAngleDeg: number;
+  bounds: Bounds;
+}
+
+/** Returns the angle of text along `line` that reads from the bottom or the right of the page. */
+function getReadableAngleDeg({ start, end }: Segment): number {
+  return ((Math.round(getAngleDeg(start, end)) + 270) % 180) - 90;
+}
+
+function measureWall<Measured extends Segment>(
+  wall: Measured,
+  offsetPx: number,
+  viewport: Viewport,
+  units: UnitSystem,
+): Dimension<Measured> {
+  const offset = scalePoint(getLeftNormal(wall), offsetPx);
+  const line = {
+    start: addPoints(convertToScreen(wall.start, viewport), offset),
+    end: addPoints(convertToScreen(wall.end, viewport), offset),
+  };
+  const text = formatLength(getSegmentLength(wall), units);
+  const labelWidthPx = estimateTextWidthPx(text, FONT_SIZE_PX) + 2 * LABEL_PADDING_PX;
+  const labelAngleDeg = getReadableAngleDeg(line);
+  const corners = [-0.5, 0.5].flatMap((x) =>
+    [-0.5, 0.5].map((y) =>
+      addPoints(
+        getMidpoint(line),
+        rotatePoint({ x: x * labelWidthPx, y: y * LABEL_HEIGHT_PX }, labelAngleDeg),
+      ),
+    ),
+  );
+  return { wall, line, text, labelWidthPx, labelAngleDeg, bounds: getBounds(corners) };
+}
+
+/** Lays out the dimensions of consecutive `walls` on their outer side. Longer walls win the space. */
+export function layOutDimensions<Measured extends Segment>(
+  walls: readonly Measured[],
+  viewport: Viewport,
+  units: UnitSystem,
+): Dimension<Measured>[] {
+  const corners = walls.flatMap(({ start, end }) => [start, end]);
+  const isOutsideOnLeft = walls.length < 2 || isPolygonClockwise(corners);
+  const offsetPx = isOutsideOnLeft ? LINE_OFFSET_PX : -LINE_OFFSET_PX;
+  const dimensions = orderBy(walls, [getSegmentLength], ['desc'])
+    .filter((wall) => getSegmentLength(wall) * viewport.pxPerM >= LINE_OFFSET_PX)
+    .map((wall) => measureWall(wall, offsetPx, viewport, units));
+  return removeOverlappingLabels(dimensions);
+}
+
+export function listPlanDimensions(
+  plan: Plan,
+  viewport: Viewport,
+  units: UnitSystem,
+): Dimension<Wall>[] {
+  return plan.isScaled ? layOutDimensions(listWalls(plan.outline), viewport, units) : [];
+}
+
+function buildTickPath(center: Point, lineAngleDeg: number): string {
+  const ends = [-TICK_RADIUS_PX, TICK_RADIUS_PX].map((x) =>
+    addPoints(center, rotatePoint({ x, y: 0 }, lineAngleDeg - 45)),
+  );
+  return buildPolylinePath(ends);
+}
+
+function buildLinePath({ line, labelAngleDeg }: Dimension<Segment>): string {
+  const ends = [line.start, line.end];
+  return buildPolylinePath(ends) + ends.map((end) => buildTickPath(end, labelAngleDeg)).join('');
+}
+
+function buildLabel({ line, text, labelWidthPx, labelAngleDeg }: Dimension<Segment>): Primitive {
+  const { x, y } = getMidpoint(line);
+  return {
+    type: 'group',
+    transform: `translate(${roundPixel(x)} ${roundPixel(y)}) rotate(${labelAngleDeg})`,
+    children: [
+      {
+        type: 'rect',
+        x: -labelWidthPx / 2,
+        y: -LABEL_HEIGHT_PX / 2,
+        width: labelWidthPx,
+        height: LABEL_HEIGHT_PX,
+        rx: 4,
+        fill: PALETTE.surface,
+      },
+      ...createLabel(text, { x: 0, y: 0 }, { fontSize: FONT_SIZE_PX, fill: PALETTE.brand }),
+    ],
+  };
+}
+
+export function drawDimensions(dimensions: readonly Dimension<Segment>[]): Scene {
+  if (dimensions.length === 0) return [];
+  const d = dimensions.map(buildLinePath).join('');
+  return [
+    { type: 'path', d, stroke: PALETTE.mutedLine, strokeWidth: 0.75 },
+    ...dimensions.map(buildLabel),
+  ];
+}
+
+export function buildDimensionsScene(plan: Plan, viewport: Viewport, units: UnitSystem): Scene {
+  return drawDimensions(listPlanDimensions(plan, viewport, units));
+}

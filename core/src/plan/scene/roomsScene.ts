@@ -1,0 +1,60 @@
+import polylabel from 'polylabel';
+
+import { type Bounds, getBounds } from '../../geometry/bounds';
+import { convertToCoordinatePairs } from '../../geometry/polygon';
+import type { PlanItem } from '../../records/planItem';
+import { buildPolygonPath, type Scene } from '../../scene/primitives';
+import type { Viewport } from '../../scene/viewport';
+import { PALETTE } from '../../theme/palette';
+import { filterItemsByKind } from '../drawing';
+import { estimateLinesSize, type ItemLabel, layOutLabels, wrapText } from './labelLayout';
+import { convertAllToScreen } from './screenPoints';
+
+const FONT_SIZE_PX = 11;
+const LABEL_PRECISION_PX = 4;
+
+const WALL_PAINTS = {
+  normal: { stroke: PALETTE.secondaryText, strokeWidth: 1.5 },
+  muted: { stroke: PALETTE.mutedLine, strokeWidth: 1 },
+};
+
+export function buildRoomsScene(
+  planItems: readonly PlanItem[],
+  viewport: Viewport,
+  tone: keyof typeof WALL_PAINTS = 'normal',
+): Scene {
+  return filterItemsByKind(planItems, 'room').map((room) => {
+    const d = buildPolygonPath(convertAllToScreen(room.points, viewport));
+    return { type: 'group', id: room.id, children: [{ type: 'path', d, ...WALL_PAINTS[tone] }] };
+  });
+}
+
+/** Lists the names that fit inside their rooms at this zoom. */
+export function listRoomLabels(planItems: readonly PlanItem[], viewport: Viewport): ItemLabel[] {
+  return filterItemsByKind(planItems, 'room').flatMap((room) => {
+    const polygon = convertAllToScreen(room.points, viewport);
+    const { minX, minY, maxX, maxY } = getBounds(polygon);
+    const lines = wrapText(room.label, FONT_SIZE_PX, maxX - minX);
+    const { widthPx, heightPx } = estimateLinesSize(lines, FONT_SIZE_PX);
+    if (lines.length === 0 || widthPx > maxX - minX) return [];
+
+    const [x, y] = polylabel([convertToCoordinatePairs(polygon)], LABEL_PRECISION_PX);
+    const centers = [0, -1, 1, -2, 2]
+      .map((lineOffset) => ({ x, y: y + lineOffset * FONT_SIZE_PX }))
+      .filter((center) => center.y - heightPx / 2 >= minY && center.y + heightPx / 2 <= maxY);
+    const style = {
+      fontSize: FONT_SIZE_PX,
+      fill: PALETTE.secondaryText,
+      haloColor: PALETTE.surface,
+    };
+    return [{ itemId: room.id, lines, centers, style }];
+  });
+}
+
+export function buildRoomLabelsScene(
+  planItems: readonly PlanItem[],
+  viewport: Viewport,
+  obstacles: readonly Bounds[] = [],
+): Scene {
+  return layOutLabels(listRoomLabels(planItems, viewport), obstacles);
+}
