@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { formatLength } from './format';
@@ -72,22 +72,24 @@ describe('parseLengthMm', () => {
     expect(parseLengthMm(text, 'ft')).toBeNull();
   });
 
-  it('parses the output of formatLength to within its rounding', () => {
+  it('parses the output of formatLength to within its rounding', async () => {
     const lengthsM = fc.double({ min: 0, max: 200, noNaN: true });
     const property = fc.property(
       lengthsM,
       fc.constantFrom('imperial', 'metric'),
       (lengthM, units) => {
-        const parsedMm = parseLengthMm(formatLength(lengthM, units), 'mm');
-        return parsedMm !== null && Math.abs(parsedMm - lengthM * 1000) <= 5.001;
+        const parsedMm = parseLengthMm(formatLength(lengthM, units), 'mm') ?? NaN;
+        expect(Math.abs(parsedMm - lengthM * 1000)).toBeLessThan(5.001);
       },
     );
-    expect(fc.check(property, { seed: SEED }).counterexample).toBeNull();
+    await fc.assert(property, { seed: SEED });
   });
 
-  it('returns a finite number or null for any text', () => {
+  it('returns a finite number or null for any text', async () => {
     const texts = fc.string({ unit: fc.constantFrom(...`0123456789 .,/-'"mftinc½−`) });
-    const property = fc.property(texts, (text) => Number.isFinite(parseLengthMm(text, 'ft') ?? 0));
-    expect(fc.check(property, { seed: SEED, numRuns: 5000 }).counterexample).toBeNull();
+    const property = fc.property(texts, (text) => {
+      expect(parseLengthMm(text, 'ft') ?? 0).toSatisfy(Number.isFinite);
+    });
+    await fc.assert(property, { seed: SEED, numRuns: 5000 });
   });
 });
