@@ -1,3 +1,4 @@
+export * from './dotGrid';
 export * from './labels';
 export * from './primitives';
 export * from './svg';

@@ -3,6 +3,10 @@ import type { Point } from '../records/fields';
 
 const MIN_FITTED_EXTENT_M = 1;
 
+/** The zoom range of an editor. */
+export const MIN_PX_PER_M = 1;
+export const MAX_PX_PER_M = 600;
+
 export interface Size {
   widthPx: number;
   heightPx: number;

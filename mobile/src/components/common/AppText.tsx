@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { TEXT_STYLES } from '../../constants/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  color?: string;
+}
+
+export function AppText({ variant = 'body', color, style, ...props }: AppTextProps): ReactElement {
+  return (
+    <Text {...props} style={[TEXT_STYLES[variant], color !== undefined && { color }, style]} />
+  );
+}

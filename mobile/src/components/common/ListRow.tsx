@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { COLORS } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { RowContent, type RowContentProps } from './RowContent';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends RowContentProps {
+  value?: string;
+  /** Replaces the chevron of a row that has `onPress`; `null` removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ value, trailing, onPress, ...contentProps }: ListRowProps): ReactElement {
+  const hasChevron = onPress !== undefined && trailing === undefined;
+  const content = (
+    <RowContent {...contentProps}>
+      {value !== undefined && (
+        <AppText variant="secondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {hasChevron ? <Icon name="chevron-right" color={COLORS.secondaryText} /> : trailing}
+    </RowContent>
+  );
+  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '50%', textAlign: 'right' },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  brand: 'information-outline',
+  neutral: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'brand',
+  icon,
+  action,
+}: NoticeProps): ReactElement {
+  const { text, fill } = TONE_COLORS[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: fill }]}
+    >
+      <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={text} />
+      <View style={styles.text}>
+        {title !== undefined && (
+          <AppText variant="label" color={text}>
+            {title}
+          </AppText>
+        )}
+        <AppText variant="secondary" color={text}>
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="label" color={text} style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    borderRadius: RADII.card,
+  },
+  text: { flex: 1, paddingVertical: SPACING.md },
+  action: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    maxWidth: '35%',
+    justifyContent: 'center',
+  },
+  actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
+});

@@ -1,0 +1,102 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useBackButton } from '../layout/useBackButton';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const MAX_WIDTH = 560;
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel="Dismiss"
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+/** A modal bottom sheet that is open while it is mounted. It renders in the nearest `PortalProvider`. */
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  useBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          // An accessible container would hide its controls from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + SPACING.xl}
+          backdropComponent={SheetBackdrop}
+          onClose={onClose}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+          backgroundStyle={styles.background}
+          handleStyle={styles.handle}
+          handleIndicatorStyle={styles.handleIndicator}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+              <View style={styles.header}>
+                <View style={styles.titles}>
+                  <AppText role="heading" variant="title">
+                    {title}
+                  </AppText>
+                  {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}
+                </View>
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  color={COLORS.secondaryText}
+                  onPress={onClose}
+                />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: COLORS.backdrop },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: COLORS.surface,
+  },
+  handle: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  handleIndicator: { width: 36, backgroundColor: COLORS.disabled },
+  content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  header: { marginRight: -SPACING.sm, flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
+});
