@@ -21,6 +21,8 @@ export const readingSchema = z.object({
   /** The measured value, before its correction. */
   valueMm: measuredValueSchema,
   correctionId: idSchema.optional(),
+  /** True once the same value was entered a second time, which clears "Check this reading". */
+  isConfirmed: z.boolean().optional(),
 });
 export type Reading = z.infer<typeof readingSchema>;
 

@@ -1,5 +1,6 @@
 export * from './dotGrid';
 export * from './labels';
+export * from './lineChart';
 export * from './primitives';
 export * from './svg';
 export * from './viewport';

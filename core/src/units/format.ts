@@ -17,6 +17,22 @@ function countElevationSteps(valueMm: number, units: UnitSystem): number {
   return Math.round(Math.abs(valueMm) / getElevationStepMm(units) + ROUNDING_TOLERANCE);
 }
 
+/** Returns `valueMm` as it is displayed, in millimetres. */
+export function roundElevationMm(valueMm: number, units: UnitSystem): number {
+  const stepCount = countElevationSteps(valueMm, units);
+  return stepCount === 0 ? 0 : Math.sign(valueMm) * stepCount * getElevationStepMm(units);
+}
+
+/** Subtracts two values as they are displayed, so that the displayed result agrees with them. */
+export function subtractDisplayedMm(
+  minuendMm: number,
+  subtrahendMm: number,
+  units: UnitSystem,
+): number {
+  const differenceMm = roundElevationMm(minuendMm, units) - roundElevationMm(subtrahendMm, units);
+  return roundElevationMm(differenceMm, units);
+}
+
 function formatAbsoluteValue(valueMm: number, units: UnitSystem): string {
   const stepCount = countElevationSteps(valueMm, units);
   return units === 'imperial' ? (stepCount / 10).toFixed(1) : String(stepCount);

@@ -1,0 +1,17 @@
+import Papa from 'papaparse';
+
+/** Without it, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Also covers leading white space and the full-width signs, which some spreadsheets normalise. */
+const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+
+export type CsvRow = (string | number)[];
+
+/** Formats `rows` for a spreadsheet. Text that could run as a formula gets a leading apostrophe. */
+export function formatCsv(rows: CsvRow[]): string {
+  const text = Papa.unparse(rows, {
+    escapeFormulae: FORMULA_PATTERN,
+    quotes: (value: unknown) => typeof value === 'string' && value !== '',
+  });
+  return `${BYTE_ORDER_MARK}${text}\r\n`;
+}

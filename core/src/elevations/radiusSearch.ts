@@ -1,0 +1,14 @@
+import KDBush from 'kdbush';
+
+import type { Point } from '../records/fields';
+
+/** Indexes `points`, and returns a function that finds those within `radiusM` of `center`. */
+export function createRadiusSearch<Item extends Point>(
+  points: readonly Item[],
+): (center: Point, radiusM: number) => Item[] {
+  const index = new KDBush(points.length);
+  for (const { x, y } of points) index.add(x, y);
+  index.finish();
+  return (center, radiusM) =>
+    index.within(center.x, center.y, radiusM).flatMap((pointIndex) => points[pointIndex] ?? []);
+}
