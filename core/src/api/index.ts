@@ -4,3 +4,4 @@ export * from './limits';
 export * from './media';
 export * from './share';
 export * from './sync';
+export * from './underlays';

@@ -1,1 +1,2 @@
-export {};
+export * from './buildScanEdit';
+export * from './convertScanToPlan';
