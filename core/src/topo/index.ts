@@ -1,1 +1,16 @@
-export {};
+export * from './colorScale';
+export * from './commonReference';
+export * from './comparison';
+export * from './comparisonText';
+export * from './figures';
+export { interpolateIdw } from './interpolateIdw';
+export * from './legend';
+export { buildReferenceMarker } from './markers';
+export * from './section';
+export * from './sectionFigures';
+export * from './sectionScene';
+export * from './spot';
+export * from './surveyTopo';
+export * from './thumbnail';
+export * from './topoMap';
+export * from './topoScene';

@@ -1,0 +1,85 @@
+import { maxBy, minBy } from 'es-toolkit';
+
+import { computeElevations, type NodeElevation } from '../elevations/computeElevations';
+import { getDistance } from '../geometry/point';
+import type { Company } from '../records/company';
+import type { SurveyContent } from '../records/content';
+import type { Point } from '../records/fields';
+import type { PlanItem } from '../records/planItem';
+import { type ColorScale, createElevationScale } from './colorScale';
+import { buildTopoMap, MIN_TOPO_READING_COUNT, type TopoMap } from './topoMap';
+
+export type TopoSettings = Pick<Company, 'contourIntervalMm'>;
+
+interface TopoInput {
+  kind: 'elevation' | 'change';
+  /** The survey on whose plan the values are drawn. */
+  content: SurveyContent;
+  /** The measured elevations or changes, without those of `excludedRooms`. */
+  points: NodeElevation[];
+  excludedRooms: PlanItem[];
+  /** The position to which the values are relative. */
+  reference: Point | undefined;
+  scale: ColorScale;
+}
+
+/** The elevations of a survey, or their changes between two surveys, ready to draw at any zoom. */
+export interface Topo extends TopoInput {
+  high: NodeElevation | undefined;
+  low: NodeElevation | undefined;
+  /** Undefined without an outline, or with too few `points`. */
+  map: TopoMap | undefined;
+}
+
+export function createTopo(input: TopoInput): Topo {
+  const { content, points, scale } = input;
+  const mapInput = {
+    outline: content.plan.outline,
+    elevations: points,
+    gridSpacingM: content.survey.gridSpacingM,
+    contourIntervalMm: scale.intervalMm,
+    scale,
+  };
+  const hasMap = mapInput.outline.length > 0 && points.length >= MIN_TOPO_READING_COUNT;
+  return {
+    ...input,
+    high: maxBy(points, ({ valueMm }) => valueMm),
+    low: minBy(points, ({ valueMm }) => valueMm),
+    map: hasMap ? buildTopoMap(mapInput) : undefined,
+  };
+}
+
+export function listExcludedRooms({ planItems }: SurveyContent): PlanItem[] {
+  return planItems.filter((item) => item.kind === 'room' && item.isExcludedFromTopo);
+}
+
+export function findReference(
+  { survey }: SurveyContent,
+  elevations: readonly NodeElevation[],
+): NodeElevation | undefined {
+  return elevations.find(({ nodeId }) => nodeId === survey.referenceNodeId);
+}
+
+export function buildSurveyTopo(content: SurveyContent, settings: TopoSettings): Topo {
+  const elevations = computeElevations(content);
+  const points = elevations.filter(({ isExcluded }) => !isExcluded);
+  const valuesMm = points.map(({ valueMm }) => valueMm);
+  return createTopo({
+    kind: 'elevation',
+    content,
+    points,
+    excludedRooms: listExcludedRooms(content),
+    reference: findReference(content, elevations),
+    scale: createElevationScale(valuesMm, settings.contourIntervalMm),
+  });
+}
+
+/** Returns the one of `elevations` that is nearest to `position`, within `maxDistanceM`. */
+export function findNearestElevation(
+  elevations: readonly NodeElevation[],
+  position: Point,
+  maxDistanceM = Infinity,
+): NodeElevation | undefined {
+  const nearest = minBy(elevations, (elevation) => getDistance(elevation, position));
+  return nearest && getDistance(nearest, position) <= maxDistanceM ? nearest : undefined;
+}
