@@ -45,6 +45,11 @@ export default defineConfig(
   restrictImports('mobile', ['@levelmark/*', '!@levelmark/core']),
   restrictImports('server', ['@levelmark/*', '!@levelmark/core']),
   restrictImports('web', ['@levelmark/*', '!@levelmark/core']),
+  // A fake implements an asynchronous interface without waiting for anything.
+  {
+    files: ['dev/src/fakes/**', 'dev/preview/**'].map((path) => `${path}/*.{ts,tsx}`),
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
   {
     files: [...TEST_FILES, '**/*.{js,cjs}'],
     extends: [typescript.configs.disableTypeChecked],
