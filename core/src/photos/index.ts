@@ -1,1 +1,3 @@
-export {};
+export * from './pinPhotos';
+export * from './projectPhotos';
+export * from './tags';

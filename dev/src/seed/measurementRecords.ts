@@ -1,0 +1,92 @@
+import {
+  createPositionNode,
+  createReading,
+  createWallProfile,
+  findRoomAt,
+  getDistance,
+  listCracks,
+  listGridNodes,
+  listWalls,
+  METERS_PER_FOOT,
+  MM_PER_INCH,
+  type PlanItem,
+  type Point,
+  type Reading,
+  roundElevationMm,
+  type SurveyContent,
+  type SyncedRecord,
+  type WallProfile,
+} from '@levelmark/core';
+import { sumBy } from 'es-toolkit';
+
+import { convertFromFeet } from './drawingRecords';
+import type { FloorMovement, HouseDefinition, SurveyDefinition } from './houseDefinition';
+
+function getFloorHeightMm(movements: readonly FloorMovement[], point: Point): number {
+  return sumBy(movements, ({ center, radiusFt, heightIn }) => {
+    const distanceFt = getDistance(point, convertFromFeet(center)) / METERS_PER_FOOT;
+    return heightIn * MM_PER_INCH * Math.exp(-((distanceFt / radiusFt) ** 2));
+  });
+}
+
+function buildReadings(
+  house: HouseDefinition,
+  { movements }: SurveyDefinition,
+  { survey, plan, planItems, corrections }: SurveyContent,
+): Reading[] {
+  if (!house.reference || movements.length === 0) return [];
+  const reference = createPositionNode(convertFromFeet(house.reference.position));
+  return listGridNodes(plan.outline, survey.gridSpacingM)
+    .filter(({ nodeId }) => nodeId !== reference.nodeId)
+    .map((node) => {
+      const room = house.rooms.find(({ label }) => label === findRoomAt(node, planItems)?.label);
+      const carpet = room?.hasCarpet ? corrections[0] : undefined;
+      const heightMm = getFloorHeightMm(movements, node) - getFloorHeightMm(movements, reference);
+      return createReading(
+        survey,
+        node,
+        roundElevationMm(heightMm + (carpet?.offsetMm ?? 0), 'imperial'),
+        carpet?.id,
+      );
+    });
+}
+
+function buildWallProfiles(
+  { wallProfiles }: SurveyDefinition,
+  { survey, plan }: SurveyContent,
+): WallProfile[] {
+  return wallProfiles.map(({ wallIndex, profileType, spacingFt, valuesIn }) => {
+    const wall = listWalls(plan.outline)[wallIndex];
+    if (!wall)
+      throw new RangeError(`wallIndex must be below ${plan.outline.length}, received ${wallIndex}`);
+    const location = { wallKey: wall.wallKey, profileType, distanceAlongWallM: wall.lengthM / 2 };
+    const stations = valuesIn.map((valueIn, index) => ({
+      distM: index * spacingFt * METERS_PER_FOOT,
+      valueMm: valueIn * MM_PER_INCH,
+    }));
+    return { ...createWallProfile(survey, location), stations };
+  });
+}
+
+function buildMeasuredCracks(
+  { crackWidthsIn }: SurveyDefinition,
+  { planItems }: SurveyContent,
+): PlanItem[] {
+  return listCracks(planItems).flatMap((crack, index) => {
+    const widthIn = crackWidthsIn[index];
+    return widthIn === undefined ? [] : [{ ...crack, widthMm: widthIn * MM_PER_INCH }];
+  });
+}
+
+/** Builds what a technician measures on the plan of `content`. */
+export function buildMeasurementRecords(
+  house: HouseDefinition,
+  definition: SurveyDefinition,
+  content: SurveyContent,
+): SyncedRecord[] {
+  return [
+    ...buildReadings(house, definition, content),
+    ...buildWallProfiles(definition, content),
+    ...buildMeasuredCracks(definition, content),
+  ];
+}
