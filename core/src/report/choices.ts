@@ -21,7 +21,7 @@ export interface ReportSeries {
   earlier: SurveyContent[];
 }
 
-function hasOutline({ plan }: SurveyContent): boolean {
+export function hasOutline({ plan }: SurveyContent): boolean {
   return plan.outline.length > 0;
 }
 

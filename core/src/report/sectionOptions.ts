@@ -3,7 +3,10 @@ import { xor } from 'es-toolkit';
 import { computeElevations } from '../elevations/computeElevations';
 import type { ProjectContent, SurveyContent } from '../records/content';
 import { MAX_SURVEYS_PER_REPORT, type ReportSection, reportSectionSchema } from '../records/report';
-import { listChosenSurveys, type ReportChoices } from './choices';
+import { getProjectCoordinates } from '../site/coordinates';
+import { findSurveySiteConditions } from '../site/selectSiteConditions';
+import { MIN_TOPO_READING_COUNT, TOO_FEW_READINGS_MESSAGE } from '../topo/topoMap';
+import { groupSurveysBySeries, hasOutline, listChosenSurveys, type ReportChoices } from './choices';
 
 const SECTION_LABELS: Record<ReportSection, string> = {
   plan: 'Plan',
@@ -23,6 +26,27 @@ export interface ReportSectionOption {
   unavailableReason?: string;
 }
 
+function hasHeatMap(content: SurveyContent): boolean {
+  const points = computeElevations(content).filter(({ isExcluded }) => !isExcluded);
+  return hasOutline(content) && points.length >= MIN_TOPO_READING_COUNT;
+}
+
+function hasWallReadings({ wallProfiles }: SurveyContent): boolean {
+  return wallProfiles.some(({ stations }) => stations.length > 0);
+}
+
+function hasPhotos({ photoPins }: SurveyContent): boolean {
+  return photoPins.some(({ mediaIds }) => mediaIds.length > 0);
+}
+
+function findSiteConditionsReason(
+  content: ProjectContent,
+  latest: SurveyContent | undefined,
+): string | undefined {
+  if (!getProjectCoordinates(content.project)) return 'Add a location to the project';
+  return latest && findSurveySiteConditions(content, latest.survey) ? undefined : 'Not fetched yet';
+}
+
 function findUnavailableReason(
   section: ReportSection,
   surveys: readonly SurveyContent[],
@@ -30,23 +54,17 @@ function findUnavailableReason(
 ): string | undefined {
   switch (section) {
     case 'plan':
-      return surveys.some(({ plan }) => plan.outline.length > 0) ? undefined : 'No outline drawn';
+      return groupSurveysBySeries(surveys).some(({ latest }) => hasOutline(latest))
+        ? undefined
+        : 'No outline drawn';
     case 'topo':
-      return surveys.some((survey) => computeElevations(survey).length >= 4)
-        ? undefined
-        : 'Add at least 4 readings';
+      return surveys.some(hasHeatMap) ? undefined : TOO_FEW_READINGS_MESSAGE;
     case 'wallProfiles':
-      return surveys.some(({ wallProfiles }) =>
-        wallProfiles.some(({ stations }) => stations.length > 0),
-      )
-        ? undefined
-        : 'No walls measured';
+      return surveys.some(hasWallReadings) ? undefined : 'No walls measured';
     case 'photos':
-      return surveys.some(({ photoPins }) => photoPins.some(({ mediaIds }) => mediaIds.length > 0))
-        ? undefined
-        : 'No photos pinned';
+      return surveys.some(hasPhotos) ? undefined : 'No photos pinned';
     case 'siteConditions':
-      return content.siteConditions.length > 0 ? undefined : 'Not fetched for this survey';
+      return findSiteConditionsReason(content, surveys.at(-1));
     case 'disclaimer':
       return undefined;
   }

@@ -43,10 +43,9 @@ export function findLatestSiteConditions(
   return listSiteConditions(history).find((conditions) => hasSiteValue(conditions, source));
 }
 
-/** Uses solar time at the site, so that every device and the server count the same days. */
-function countDaysFromDate({ fetchedAt, lng }: SiteConditions, calendarDate: number): number {
-  const solarTimeMs = fetchedAt + (lng / 360) * millisecondsInDay;
-  return Math.abs(Math.floor((solarTimeMs - calendarDate) / millisecondsInDay));
+/** Returns the calendar date by solar time at the site, so that every device and the server agree. */
+export function getFetchDate({ fetchedAt, lng }: SiteConditions): number {
+  return Math.floor(fetchedAt / millisecondsInDay + lng / 360) * millisecondsInDay;
 }
 
 /**
@@ -58,7 +57,7 @@ export function findSurveySiteConditions(
   survey: Pick<Survey, 'date'>,
 ): SiteConditions | undefined {
   return sortBy(listSiteConditions(history), [
-    (conditions) => countDaysFromDate(conditions, survey.date),
+    (conditions) => Math.abs(getFetchDate(conditions) - survey.date),
     (conditions) => SITE_SOURCES.filter((source) => !hasSiteValue(conditions, source)).length,
     'fetchedAt',
   ])[0];

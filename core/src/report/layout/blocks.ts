@@ -84,3 +84,9 @@ export function attachHeading(heading: Block, blocks: readonly Block[]): Block[]
   if (!first) return [];
   return [{ ...heading, ...stackBlocks([heading, first]) }, ...others];
 }
+
+/** Joins `blocks` so that they share a page, unless together they exceed `maxHeightPx`. */
+export function keepTogether(blocks: readonly Block[], maxHeightPx: number): Block[] {
+  const joined = stackBlocks(blocks);
+  return joined.heightPx <= maxHeightPx ? [{ ...blocks[0], ...joined }] : [...blocks];
+}

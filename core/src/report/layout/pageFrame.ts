@@ -6,6 +6,7 @@ import { PALETTE } from '../../theme/palette';
 import { SHORT_DISCLAIMER } from '../disclaimer';
 import { addTopMargin, type Block, createBox, joinColumns, stackBlocks } from './blocks';
 import { getReadableColor } from './brandColor';
+import type { PageHeights } from './pagination';
 import { getPageSize, PAGE_MARGINS_PX } from './paper';
 import { buildStylesheet } from './stylesheet';
 import { createShrinkingText, createText, TEXT_STYLES, type TextStyle } from './text';
@@ -22,14 +23,12 @@ interface Branding {
 }
 
 /** What surrounds the content of every page, and the space that it leaves. */
-export interface PageFrame {
+export interface PageFrame extends PageHeights {
   company: Company;
   title: string;
   coverHeader: Block;
   header: Block;
   widthPx: number;
-  coverBodyHeightPx: number;
-  bodyHeightPx: number;
 }
 
 function createIdentity({ company, logoSrc }: Branding, widthPx: number): Block {
@@ -100,7 +99,7 @@ export function createPageFrame(branding: Branding, project: Project): PageFrame
 export function renderPages(
   frame: PageFrame,
   pages: readonly Block[][],
-  pageCount: number = pages.length,
+  pageCount = pages.length,
 ): string {
   const pageElements = pages.map((blocks, index) => {
     const header = index === 0 ? frame.coverHeader : frame.header;

@@ -2,15 +2,21 @@ import { compact, sumBy } from 'es-toolkit';
 
 import type { Block } from './blocks';
 
+export interface PageHeights {
+  coverBodyHeightPx: number;
+  bodyHeightPx: number;
+}
+
 /**
- * Distributes `blocks` over pages of `pageHeightPx`. The web views that print the report break
+ * Distributes `blocks` over pages. The web views that print the report break
  * pages differently and cannot number them, so the report never leaves a break to them.
  */
-export function paginateBlocks(blocks: readonly Block[], pageHeightPx: number): Block[][] {
+export function paginateBlocks(blocks: readonly Block[], heights: PageHeights): Block[][] {
   const pages: Block[][] = [];
   let usedHeightPx = 0;
   for (const block of blocks) {
     const page = pages.at(-1);
+    const pageHeightPx = pages.length === 1 ? heights.coverBodyHeightPx : heights.bodyHeightPx;
     const marginTopPx = block.marginTopPx ?? 0;
     usedHeightPx += marginTopPx + block.heightPx;
     if (page && !block.startsPage && usedHeightPx <= pageHeightPx) {

@@ -26,6 +26,7 @@ export function buildStylesheet(company: Company): string {
     .logo { flex: none; }
     .banner { background: ${company.brandColor}; border-radius: 12px 12px 0 0; }
     .summary { background: ${PALETTE.background}; border-radius: 0 0 12px 12px; }
+    .message { border-left: 3px solid ${company.brandColor}; }
     .panel { background: ${PALETTE.background}; border-radius: 12px; }
     .table-header { background: ${PALETTE.background}; border-radius: 6px; }
     .warning { background: ${PALETTE.warningFill}; border-radius: 8px; }
