@@ -1,4 +1,4 @@
 export * from './pullPage';
 export * from './resolvePush';
 export { getVersionedRecord, type PushContext, type ServerRecord } from './serverRecord';
-export { getSurveyUsage } from './surveyLimits';
+export { getSurveyUsage, type SurveyUsage } from './surveyLimits';

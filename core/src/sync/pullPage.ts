@@ -5,6 +5,9 @@ import { isIndexRecord } from '../records/syncedRecord';
 
 export const RECORDS_PER_PULL = 2000;
 
+/** The length of `recentProjectIds` in a company with that many projects. */
+export const RECENT_PROJECT_COUNT = 100;
+
 export type PullCursors = Pick<SyncRequest, 'indexCursor' | 'projectCursors'>;
 export type PullPage = PullCursors & Pick<SyncResponse, 'records' | 'hasMore'>;
 

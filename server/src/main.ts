@@ -1,0 +1,24 @@
+import { mkdir } from 'node:fs/promises';
+
+import { buildServer } from './buildServer';
+import { createDependencies } from './createDependencies';
+import { migrateDatabase } from './database/migrate';
+import { scheduleMaintenance } from './operations/maintenance';
+import { runCommand } from './operations/runCommand';
+import { parseSettings } from './settings';
+
+await runCommand(async () => {
+  const settings = parseSettings(process.env);
+  const dependencies = createDependencies(settings);
+  await mkdir(dependencies.mediaDirectory, { recursive: true });
+  await migrateDatabase(dependencies.database);
+
+  const server = await buildServer(dependencies);
+  const stopMaintenance = scheduleMaintenance(dependencies);
+  server.addHook('onClose', async () => {
+    await stopMaintenance();
+    await dependencies.database.$client.end();
+  });
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
+  await server.listen({ host: settings.HOST, port: settings.PORT });
+});

@@ -1,0 +1,48 @@
+import type { Project, ProjectTableQuery, ProjectTableResponse } from '@levelmark/core';
+import { and, asc, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
+
+import type { ServerDependencies } from '../dependencies';
+import { records } from '../sync/schema';
+import { getPurgeCutoff } from './purge';
+import { projectSummaries as summaries } from './schema';
+import { normalizeSearchText } from './searchText';
+
+const SORT_ORDERS: Record<ProjectTableQuery['sort'], SQL> = {
+  lastChange: desc(summaries.changedAt),
+  clientName: asc(summaries.sortName),
+  lastSurvey: sql`${summaries.lastSurveyDate} desc nulls last`,
+};
+
+function buildFilter(companyId: string, query: ProjectTableQuery, nowMs: number): SQL | undefined {
+  const words = normalizeSearchText(query.search).match(/[^\s,]+/g) ?? [];
+  return and(
+    eq(summaries.companyId, companyId),
+    query.status === 'active'
+      ? isNull(summaries.deletedAt)
+      : gt(summaries.deletedAt, getPurgeCutoff(nowMs)),
+    query.assigneeId === undefined ? undefined : eq(summaries.assigneeId, query.assigneeId),
+    ...words.map((word) => sql`strpos(${summaries.searchText}, ${word}) > 0`),
+  );
+}
+
+export async function loadProjectTable(
+  { database, getNowMs }: ServerDependencies,
+  companyId: string,
+  query: ProjectTableQuery,
+): Promise<ProjectTableResponse> {
+  const filter = buildFilter(companyId, query, getNowMs());
+  const rows = await database
+    .select({
+      project: sql<Project>`${records.record}`,
+      version: records.version,
+      lastSurveyDate: summaries.lastSurveyDate,
+      surveyCount: summaries.surveyCount,
+    })
+    .from(summaries)
+    .innerJoin(records, and(eq(records.companyId, companyId), eq(records.id, summaries.projectId)))
+    .where(filter)
+    .orderBy(SORT_ORDERS[query.sort], desc(summaries.projectId))
+    .limit(query.pageSize)
+    .offset((query.page - 1) * query.pageSize);
+  return { rows, totalCount: await database.$count(summaries, filter) };
+}
