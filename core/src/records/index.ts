@@ -7,6 +7,8 @@ export * from './photoPin';
 export * from './plan';
 export * from './planItem';
 export * from './project';
+export * from './projectForm';
+export * from './projectSearch';
 export * from './reading';
 export * from './report';
 export * from './siteConditions';

@@ -33,3 +33,8 @@ export type Survey = z.infer<typeof surveySchema>;
 export function compareSurveysByDate(first: Survey, second: Survey): number {
   return first.date - second.date || first.createdAt - second.createdAt;
 }
+
+export const SURVEY_STATUS_LABELS: Record<Survey['status'], string> = {
+  draft: 'Draft',
+  complete: 'Complete',
+};

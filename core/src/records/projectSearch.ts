@@ -1,0 +1,29 @@
+import { deburr } from 'es-toolkit';
+
+import { cleanTypedText } from '../admin/typedText';
+import type { Project } from './project';
+
+// A keystroke searches every project, and an unchanged project keeps its identity.
+const searchTextsByProject = new WeakMap<Project, string>();
+
+/** Removes the differences of case, accents and punctuation. */
+export function normalizeSearchText(text: string): string {
+  return deburr(cleanTypedText(text))
+    .toLowerCase()
+    .replaceAll(/['‘’.]/g, '')
+    .replaceAll(/[,#]/g, ' ');
+}
+
+function getSearchText(project: Project): string {
+  const searchText =
+    searchTextsByProject.get(project) ??
+    normalizeSearchText(`${project.clientName} ${project.address}`);
+  searchTextsByProject.set(project, searchText);
+  return searchText;
+}
+
+/** Matches a project whose client name and address together hold every word of `query`. */
+export function createProjectMatcher(query: string): (project: Project) => boolean {
+  const words = normalizeSearchText(query).match(/\S+/g) ?? [];
+  return (project) => words.every((word) => getSearchText(project).includes(word));
+}
