@@ -1,8 +1,16 @@
 export * from './cracks';
 export * from './drawing';
+export { isDraftTool } from './editor/draft';
+export * from './editor/reducePlanEditor';
+export { findSelectedElement, type SelectedElement } from './editor/selection';
+export * from './editor/texts';
+export type * from './editor/types';
+export { DOOR_WIDTH_RANGE_MM, flipDoorSwing, getDoorWidthM, resizeDoor } from './edits/doors';
+export { COMMON_ROOM_NAMES, getUnusedRoomName, rotateSymbol } from './edits/items';
 export { buildCracksScene } from './scene/cracksScene';
 export { buildDimensionsScene } from './scene/dimensionsScene';
 export { buildDoorsScene } from './scene/doorsScene';
+export * from './scene/editorScene';
 export { buildPhotoPinsScene, buildSymbolsScene } from './scene/markersScene';
 export { buildNorthArrowScene } from './scene/northArrowScene';
 export { buildNotesScene } from './scene/notesScene';
