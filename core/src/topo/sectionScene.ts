@@ -4,13 +4,24 @@ import type { UnitSystem } from '../records/company';
 import type { Point } from '../records/fields';
 import { createLabel } from '../scene/labels';
 import { buildLineChartScene } from '../scene/lineChart';
-import { buildPolylinePath, type Primitive, type Scene } from '../scene/primitives';
+import { buildPolylinePath, type Primitive, roundPixel, type Scene } from '../scene/primitives';
 import type { Size, Viewport } from '../scene/viewport';
 import { PALETTE } from '../theme/palette';
 import type { Section } from './section';
 
 const ENDPOINT_PAINT = { r: 11, fill: PALETTE.selection, stroke: PALETTE.surface, strokeWidth: 2 };
 const ENDPOINT_LABEL_STYLE = { fontSize: 12, fontWeight: 700, fill: PALETTE.surface } as const;
+
+/** Draws a dot at each of `points`. They form one path, since a survey can have thousands. */
+export function buildSectionTargetsScene(points: readonly Point[], viewport: Viewport): Scene {
+  const d = convertAllToScreen(points, viewport)
+    .map(({ x, y }) => `M${roundPixel(x)} ${roundPixel(y)}h0.01`)
+    .join('');
+  return [
+    { type: 'path', d, stroke: PALETTE.surface, strokeWidth: 9, strokeLinecap: 'round' },
+    { type: 'path', d, stroke: PALETTE.selection, strokeWidth: 6, strokeLinecap: 'round' },
+  ];
+}
 
 /** Draws the ends that are chosen so far, lettered A and B, and the line between them. */
 export function buildSectionLineScene(endpoints: readonly Point[], viewport: Viewport): Scene {

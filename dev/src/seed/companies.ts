@@ -3,9 +3,10 @@ import { DEFAULT_COMPANY_SETTINGS } from '@levelmark/server/company/defaults';
 import { subDays } from 'date-fns';
 
 import { type AccountName, ACCOUNTS } from '../accounts';
+import { SAMPLE_COMPANY_DATA } from './sampleCompany';
 
 export const SEED_IDS = {
-  company: 'example-company',
+  company: SAMPLE_COMPANY_DATA.company.id,
   emptyCompany: 'empty-company',
   members: {
     admin: 'admin-member',
@@ -16,14 +17,7 @@ export const SEED_IDS = {
 } as const;
 
 export const SEED_COMPANIES: Company[] = [
-  {
-    ...DEFAULT_COMPANY_SETTINGS,
-    id: SEED_IDS.company,
-    name: 'Example Foundation Repair',
-    phone: '(214) 555-0142',
-    address: '2200 Example Pkwy, Dallas, TX 75201',
-    reportFooter: 'Example Foundation Repair · (214) 555-0142 · example.com',
-  },
+  SAMPLE_COMPANY_DATA.company,
   { ...DEFAULT_COMPANY_SETTINGS, id: SEED_IDS.emptyCompany, name: 'New Foundation Company' },
 ];
 

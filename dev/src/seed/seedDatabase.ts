@@ -8,6 +8,7 @@ import { memoize } from 'es-toolkit';
 
 import { buildSeedEquipment, SEED_COMPANIES, SEED_IDS, SEED_MEMBERS } from './companies';
 import { drawSeedLogo } from './logo';
+import { seedProjects } from './seedProjects';
 
 // A test process seeds many databases.
 const hashSeedPassword = memoize(hashPassword);
@@ -31,5 +32,5 @@ export async function seedDatabase(
 ): Promise<void> {
   if ((await dependencies.database.$count(companies)) > 0) return;
   await seedCompanies(dependencies);
-  if (!hasProjects) return;
+  if (hasProjects) await seedProjects(dependencies);
 }
