@@ -31,7 +31,10 @@ export function cleanPolygon(polygon: readonly Point[]): Point[] {
   const center = getBoundsCenter(getBounds(polygon));
   const farthestVertex = maxBy(polygon, (vertex) => getDistance(vertex, center));
   const ring = startPolygonAt(polygon, farthestVertex);
-  const corners = simplify([...ring, ...ring.slice(0, 1)], COLLINEAR_TOLERANCE_M, true).slice(0, -1);
+  const corners = simplify([...ring, ...ring.slice(0, 1)], COLLINEAR_TOLERANCE_M, true).slice(
+    0,
+    -1,
+  );
   if (corners.length < 3) return [];
   const clockwise = isPolygonClockwise(corners) ? corners : corners.reverse();
   const topLeftVertex = minBy(clockwise, ({ x, y }) => x + y);
@@ -66,10 +69,15 @@ function snapVertex(vertex: Point, walls: readonly Segment[]): Point {
 
 /** Returns a function that moves a polygon's vertices onto nearby `walls`, so that rooms share them. */
 export function createWallSnapper(walls: readonly Segment[]): (polygon: Point[]) => Point[] {
-  const boundedWalls = walls.map((wall) => ({ ...wall, bounds: getBounds([wall.start, wall.end]) }));
+  const boundedWalls = walls.map((wall) => ({
+    ...wall,
+    bounds: getBounds([wall.start, wall.end]),
+  }));
   return (polygon) => {
     const searchBounds = expandBounds(getBounds(polygon), WALL_SNAP_RADIUS_M);
-    const candidates = boundedWalls.filter(({ bounds }) => areBoundsOverlapping(bounds, searchBounds));
+    const candidates = boundedWalls.filter(({ bounds }) =>
+      areBoundsOverlapping(bounds, searchBounds),
+    );
     return polygon.map((vertex) => snapVertex(vertex, candidates));
   };
 }

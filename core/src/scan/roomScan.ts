@@ -18,7 +18,9 @@ type Surface = z.infer<typeof surfaceSchema>;
 /** Plan x is world x and plan y is world z, which is the view from above. */
 function projectToPlan({ transform }: Surface, localX: number, localY: number): Point {
   const getWorldCoordinate = (row: number): number =>
-    (transform[row] ?? 0) * localX + (transform[4 + row] ?? 0) * localY + (transform[12 + row] ?? 0);
+    (transform[row] ?? 0) * localX +
+    (transform[4 + row] ?? 0) * localY +
+    (transform[12 + row] ?? 0);
   return { x: getWorldCoordinate(0), y: getWorldCoordinate(2) };
 }
 

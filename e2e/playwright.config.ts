@@ -1,0 +1,33 @@
+import { findChromiumPath } from '@levelmark/dev/prerequisites';
+import { defineConfig } from '@playwright/test';
+
+const SMALL_PHONE = { viewport: { width: 360, height: 640 }, hasTouch: true };
+const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+const TABLET = { viewport: { width: 1180, height: 820 }, hasTouch: true };
+const DESKTOP = { viewport: { width: 1440, height: 900 } };
+
+export default defineConfig({
+  outputDir: '../artifacts/test-results',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  projects: [
+    { name: 'app', testDir: 'app', use: PHONE },
+    { name: 'web', testDir: 'web', use: DESKTOP },
+    { name: 'screenshots-small', testDir: 'screenshots/app', use: SMALL_PHONE },
+    { name: 'screenshots-phone', testDir: 'screenshots/app', use: PHONE },
+    { name: 'screenshots-tablet', testDir: 'screenshots/app', use: TABLET },
+    { name: 'screenshots-web', testDir: 'screenshots/web', use: DESKTOP },
+    { name: 'screenshots-web-narrow', testDir: 'screenshots/web', use: PHONE },
+  ],
+});
