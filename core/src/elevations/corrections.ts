@@ -1,3 +1,4 @@
+import { LIMITS } from '../api/limits';
 import type { UnitSystem } from '../records/company';
 import type { SurveyContent } from '../records/content';
 import type { Correction } from '../records/reading';
@@ -8,6 +9,8 @@ import {
   type SyncedRecord,
 } from '../records/syncedRecord';
 import { MM_PER_INCH } from '../units/conversion';
+import { formatMagnitude, getElevationStepMm } from '../units/format';
+import { getHeightAboveZeroMm, type InstrumentMethod } from './instrument';
 
 export type CorrectionDetails = Pick<Correction, 'name' | 'offsetMm'>;
 
@@ -39,4 +42,28 @@ export function formatCorrectionOffset(offsetMm: number, units: UnitSystem): str
 
 export function formatCorrection({ name, offsetMm }: CorrectionDetails, units: UnitSystem): string {
   return `${name} · ${formatCorrectionOffset(offsetMm, units)}`;
+}
+
+/** The entries on each side of a threshold, one of them on a surface whose offset is known. */
+interface ThresholdEntries {
+  method: InstrumentMethod;
+  knownEntryMm: number;
+  knownOffsetMm: number;
+  newEntryMm: number;
+}
+
+export function getThresholdOffsetMm({
+  method,
+  knownEntryMm,
+  knownOffsetMm,
+  newEntryMm,
+}: ThresholdEntries): number {
+  return knownOffsetMm + getHeightAboveZeroMm(newEntryMm, { method, zeroEntryMm: knownEntryMm });
+}
+
+/** Returns the text for the user when `offsetMm` is out of range. */
+export function validateCorrectionOffset(offsetMm: number, units: UnitSystem): string | undefined {
+  if (Math.abs(offsetMm) <= LIMITS.readingMagnitudeMm) return undefined;
+  const stepMm = getElevationStepMm(units);
+  return `The difference can be at most ${formatMagnitude(Math.floor(LIMITS.readingMagnitudeMm / stepMm) * stepMm, units)}`;
 }

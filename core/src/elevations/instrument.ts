@@ -4,7 +4,12 @@ import { z } from 'zod';
 import { LIMITS } from '../api/limits';
 import type { UnitSystem } from '../records/company';
 import { getElevationUnit } from '../units/conversion';
-import { formatElevationValue, getElevationStepMm, roundElevationMm } from '../units/format';
+import {
+  formatElevation,
+  formatElevationValue,
+  getElevationStepMm,
+  roundElevationMm,
+} from '../units/format';
 
 const FLOAT_TOLERANCE_MM = 1e-6;
 const QUICK_KEY_OFFSETS = [-2, -1, 0, 1, 2];
@@ -53,10 +58,10 @@ export function zeroInstrument(
   return { method, zeroEntryMm };
 }
 
-/** Formats an entry without its unit. A rod has no plus sign. */
-export function formatEntry(entryMm: number, method: InstrumentMethod, units: UnitSystem): string {
+/** Formats an entry without its unit. A distance, such as a rod reading, has no plus sign. */
+export function formatEntry(entryMm: number, isSigned: boolean, units: UnitSystem): string {
   const text = formatElevationValue(entryMm, units);
-  return method === 'rod' ? text.replace('+', '') : text;
+  return isSigned ? text : text.replace('+', '');
 }
 
 /** Rounds the range inward, so that both of the values that it names are accepted. */
@@ -65,9 +70,9 @@ function formatRangeError(valueRangeMm: number[], { instrument, units }: EntryCo
   const stepMm = getElevationStepMm(units);
   const minMm = Math.ceil((Math.min(...entriesMm) - FLOAT_TOLERANCE_MM) / stepMm) * stepMm;
   const maxMm = Math.floor((Math.max(...entriesMm) + FLOAT_TOLERANCE_MM) / stepMm) * stepMm;
-  const { method } = instrument;
-  const minText = formatEntry(method === 'rod' ? Math.max(minMm, 0) : minMm, method, units);
-  const maxText = formatEntry(maxMm, method, units);
+  const isSigned = instrument.method !== 'rod';
+  const minText = formatEntry(isSigned ? minMm : Math.max(minMm, 0), isSigned, units);
+  const maxText = formatEntry(maxMm, isSigned, units);
   return `Enter a reading between ${minText} and ${maxText} ${getElevationUnit(units)}`;
 }
 
@@ -87,4 +92,12 @@ export function listQuickEntriesMm(centerEntryMm: number, units: UnitSystem): nu
   const stepMm = units === 'metric' ? METRIC_QUICK_KEY_STEP_MM : getElevationStepMm(units);
   const centerMm = roundElevationMm(centerEntryMm, units);
   return QUICK_KEY_OFFSETS.map((offset) => roundElevationMm(centerMm + offset * stepMm, units));
+}
+
+export function formatInstrument({ method, zeroEntryMm }: Instrument, units: UnitSystem): string {
+  if (method === 'rod')
+    return `Rod reads ${formatEntry(zeroEntryMm, false, units)} ${getElevationUnit(units)} at the reference`;
+  return zeroEntryMm === 0
+    ? 'Zeroed at the reference'
+    : `Reads ${formatElevation(zeroEntryMm, units)} at the reference`;
 }

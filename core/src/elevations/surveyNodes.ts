@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 
 import { getBounds } from '../geometry/bounds';
 import { formatIndexAsLetters } from '../geometry/walls';
@@ -106,4 +106,9 @@ export function listSurveyNodes(
 /** Formats a node for a sentence or a heading: `Point F4`, `Corner 3`. */
 export function formatNodeName({ label }: SurveyNode): string {
   return label.startsWith('Corner') ? label : `Point ${label}`;
+}
+
+/** Formats a node with its room: `Point F4 · Kitchen`. */
+export function formatNodeLocation(node: SurveyNode): string {
+  return compact([formatNodeName(node), node.room?.label]).join(' · ');
 }

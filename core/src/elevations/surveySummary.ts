@@ -21,7 +21,7 @@ export interface SurveySummary {
   range: ElevationRange | undefined;
 }
 
-function findElevationRange(
+export function findElevationRange(
   elevations: readonly NodeElevation[],
   units: UnitSystem,
 ): ElevationRange | undefined {
