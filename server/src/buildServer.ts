@@ -20,6 +20,7 @@ import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerWebSite } from './http/webSite';
 import { registerMediaRoutes } from './media/routes';
 import { registerProjectRoutes } from './projects/routes';
+import { registerPrintRoutes } from './reports/printRoutes';
 import { registerShareRoutes } from './reports/routes';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -30,6 +31,7 @@ const ROUTE_GROUPS = [
   registerSyncRoutes,
   registerMediaRoutes,
   registerShareRoutes,
+  registerPrintRoutes,
   registerProjectRoutes,
   registerCompanyRoutes,
   registerLogoRoutes,

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { ProjectContent } from '../records/content';
+import type { Media } from '../records/media';
 import type { Report } from '../records/report';
 import { formatCalendarDate } from '../units/dates';
 import { formatCount } from '../units/format';
@@ -27,6 +28,10 @@ export function getReportFileName(report: Report, content: ProjectContent): stri
   return formatReportFileName(content.project.clientName, latest?.survey.date);
 }
 
+export function findReportMedia(report: Report, content: ProjectContent): Media | undefined {
+  return content.media.find(({ id }) => id === report.mediaId);
+}
+
 function formatByteCount(byteCount: number): string {
   const kilobyteCount = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
   if (kilobyteCount < BYTES_PER_KILOBYTE) return `${kilobyteCount} KB`;
@@ -35,7 +40,7 @@ function formatByteCount(byteCount: number): string {
 
 /** Returns the length and size of the PDF: `8 pages · 1.9 MB`. */
 export function describeReportFile(report: Report, content: ProjectContent): string {
-  const media = content.media.find(({ id }) => id === report.mediaId);
+  const media = findReportMedia(report, content);
   return compact([
     report.pageCount === undefined ? 'PDF' : formatCount(report.pageCount, 'page'),
     media && formatByteCount(media.byteCount),

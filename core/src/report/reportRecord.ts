@@ -59,3 +59,11 @@ export function isReportOutdated(report: Report, content: ProjectContent): boole
   if (report.sourceHash === undefined) return false;
   return report.sourceHash !== computeSourceHash(content, report.surveyIds);
 }
+
+/** Returns the latest report if it never had a link, and no survey was added or changed since. */
+export function findReportToShare(content: ProjectContent): Report | undefined {
+  const report = content.reports.at(-1);
+  if (!report || report.shareExpiresAt !== undefined) return undefined;
+  const hasNewSurvey = content.surveys.some(({ survey }) => survey.createdAt > report.createdAt);
+  return hasNewSurvey || isReportOutdated(report, content) ? undefined : report;
+}
