@@ -1,4 +1,4 @@
-import { minBy, partition, sortBy } from 'es-toolkit';
+import { minBy, partition, sortBy, uniqWith } from 'es-toolkit';
 
 import { findNodePosition } from '../elevations/nodeId';
 import { getDistance } from '../geometry/point';
@@ -6,7 +6,7 @@ import type { Wall } from '../geometry/walls';
 import type { SurveyContent } from '../records/content';
 import { compareSurveysByDate } from '../records/survey';
 import type { Station, WallProfile } from '../records/wallProfile';
-import { findProfileWall, isSameProfileLocation } from './wallProfiles';
+import { createWallProfile, findProfileWall, isSameProfileLocation } from './wallProfiles';
 
 const REFERENCE_TOLERANCE_M = 0.25;
 
@@ -107,4 +107,18 @@ export function listWallProfileHistories(
     ({ wall }) => (wall ? outline.indexOf(wall.start) : outline.length),
     ({ profile }) => profile.distanceAlongWallM ?? -1,
   ]);
+}
+
+/** Lists an empty profile for each location that an earlier survey measured and `content` has not. */
+export function listProposedProfileHistories(
+  content: SurveyContent,
+  earlierSurveys: readonly SurveyContent[],
+): WallProfileHistory[] {
+  const earlierProfiles = [...earlierSurveys].reverse().flatMap(({ wallProfiles }) => wallProfiles);
+  return uniqWith(earlierProfiles, isSameProfileLocation)
+    .filter((profile) => !findMatchingProfile(content, profile))
+    .map((profile) =>
+      buildWallProfileHistory(createWallProfile(content.survey, profile), content, earlierSurveys),
+    )
+    .filter(({ wall }) => wall);
 }
