@@ -1,7 +1,9 @@
 import { round } from 'es-toolkit';
 
+import { LIMITS } from '../api/limits';
 import type { UnitSystem } from '../records/company';
-import { MM_PER_INCH } from './conversion';
+import { getElevationUnit, MM_PER_INCH } from './conversion';
+import { parseLengthMm } from './parseLength';
 
 const FINEST_DENOMINATOR = 64;
 
@@ -25,4 +27,26 @@ export function formatCrackWidth(widthMm: number, units: UnitSystem): string {
   if (units === 'metric') return `${round(widthMm, 2)} mm`;
   const fraction = formatInchFraction(widthMm);
   return fraction === '0' ? `< 1/${FINEST_DENOMINATOR} in` : `${fraction} in`;
+}
+
+/** Lists the marks of a crack gauge. */
+export function listCommonCrackWidthsMm(units: UnitSystem): number[] {
+  return units === 'metric'
+    ? [0.1, 0.3, 0.5, 1, 2, 3, 5, 10]
+    : [1 / 64, 1 / 32, 1 / 16, 1 / 8, 3 / 16, 1 / 4, 1 / 2].map((inches) => inches * MM_PER_INCH);
+}
+
+export function parseCrackWidth(
+  text: string,
+  units: UnitSystem,
+): { widthMm: number } | { error: string } {
+  const widthMm = parseLengthMm(text, getElevationUnit(units));
+  if (widthMm !== null && widthMm >= LIMITS.minCrackWidthMm && widthMm <= LIMITS.maxCrackWidthMm)
+    return { widthMm };
+  return {
+    error:
+      units === 'metric'
+        ? 'Enter a width between 0.1 and 100 mm'
+        : 'Enter a width between 0.004 and 3.9 in',
+  };
 }
