@@ -1,4 +1,6 @@
+export * from './localEdits';
 export * from './pullPage';
 export * from './resolvePush';
 export { getVersionedRecord, type PushContext, type ServerRecord } from './serverRecord';
 export { getSurveyUsage, type SurveyUsage } from './surveyLimits';
+export { hasEqualEditableFields } from './serverFields';

@@ -10,7 +10,7 @@ export function describeInvalidRecord(error: z.ZodError): ChangeRejection {
   const detail = [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
   return {
     code: isOverLimit ? 'limit_exceeded' : 'invalid_record',
-    message: `The server could not accept this change (${detail}).`,
+    message: `This change could not be saved (${detail}).`,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { SyncedRecord } from '../records/syncedRecord';
+import { hasEqualContent, type SyncedRecord } from '../records/syncedRecord';
 import type { PushContext } from './serverRecord';
 
 /** Replaces the fields of `incoming` that only the server sets, whatever the client sent in them. */
@@ -35,4 +35,13 @@ export function applyServerFields(
     default:
       return record;
   }
+}
+
+/** Compares two records, ignoring `updatedAt` and the fields that only the server sets. */
+export function hasEqualEditableFields(first: SyncedRecord, second: SyncedRecord): boolean {
+  const context = { companyId: '', memberId: '', nowMs: 0 };
+  return hasEqualContent(
+    applyServerFields(first, undefined, context),
+    applyServerFields(second, undefined, context),
+  );
 }

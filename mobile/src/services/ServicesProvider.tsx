@@ -1,0 +1,62 @@
+import { type ReactElement, type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { Provider } from 'react-redux';
+
+import { showErrorToast } from '../components/common/toast';
+import type { AppServices } from './createAppServices';
+import { ServicesContext, SessionStateContext } from './hooks/contexts';
+import type { MemberSession } from './session/memberSession';
+import { WRITE_FAILURE_MESSAGE } from './storage/replica';
+
+interface MemberProviderProps {
+  session: MemberSession;
+  children: ReactNode;
+}
+
+function MemberProvider({ session, children }: MemberProviderProps): ReactElement {
+  const {
+    scheduler,
+    replica: { store },
+  } = session;
+  const hasWriteFailure = useSyncExternalStore(
+    (listener) => store.subscribe(listener),
+    () => store.getState().activity.hasWriteFailure,
+  );
+
+  useEffect(() => {
+    scheduler.start();
+    return scheduler.stop;
+  }, [scheduler]);
+
+  useEffect(() => {
+    if (hasWriteFailure) showErrorToast(WRITE_FAILURE_MESSAGE);
+  }, [hasWriteFailure]);
+
+  return <Provider store={store}>{children}</Provider>;
+}
+
+interface ServicesProviderProps {
+  services: AppServices;
+  children: ReactNode;
+}
+
+/** Restores the session and runs sync while it is mounted. `children` remount on sign-in and sign-out. */
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+  const { sessionManager } = services;
+  const state = useSyncExternalStore(sessionManager.subscribe, sessionManager.getState);
+
+  useEffect(() => {
+    void sessionManager.restoreSession();
+  }, [sessionManager]);
+
+  return (
+    <ServicesContext value={services}>
+      <SessionStateContext value={state}>
+        {state.status === 'signedIn' ? (
+          <MemberProvider session={state.session}>{children}</MemberProvider>
+        ) : (
+          children
+        )}
+      </SessionStateContext>
+    </ServicesContext>
+  );
+}
