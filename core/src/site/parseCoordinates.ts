@@ -121,5 +121,5 @@ export const typedCoordinatesSchema = z.string().transform((text, context) => {
   const result = parseCoordinates(text);
   if ('coordinates' in result) return result.coordinates;
   context.addIssue({ code: 'custom', message: result.error });
-  return z.NEVER;
+  return undefined;
 });
