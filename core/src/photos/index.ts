@@ -1,3 +1,4 @@
+export * from './location';
 export * from './pinPhotos';
 export * from './projectPhotos';
 export * from './tags';

@@ -1,15 +1,16 @@
 import { orderBy, sortBy, uniqBy } from 'es-toolkit';
 
 import type { SurveyContent } from '../records/content';
+import type { Media } from '../records/media';
 import type { PhotoPin } from '../records/photoPin';
 import type { Survey } from '../records/survey';
 import { countSurveyPhotos } from './pinPhotos';
 import { getTagKey, hasPinTag } from './tags';
 
-export interface ProjectPhoto {
+export interface PinPhoto {
   survey: Survey;
   pin: PhotoPin;
-  mediaId: string;
+  media: Media;
 }
 
 export interface TagCount {
@@ -23,12 +24,26 @@ export function listPhotoPins({ photoPins }: SurveyContent, tag?: string): Photo
   return sortBy(pins, ['pinNumber']);
 }
 
+/** Leaves out a photo whose media record is still to be pulled. */
+export function listPinPhotos(
+  survey: Survey,
+  pin: PhotoPin,
+  projectMedia: readonly Media[],
+): PinPhoto[] {
+  return pin.mediaIds.flatMap((mediaId) => {
+    const media = projectMedia.find(({ id }) => id === mediaId);
+    return media ? [{ survey, pin, media }] : [];
+  });
+}
+
 /** Lists the photos in the order of `surveys`, then by pin number. */
-export function listProjectPhotos(surveys: readonly SurveyContent[], tag?: string): ProjectPhoto[] {
+export function listProjectPhotos(
+  surveys: readonly SurveyContent[],
+  projectMedia: readonly Media[],
+  tag?: string,
+): PinPhoto[] {
   return surveys.flatMap((content) =>
-    listPhotoPins(content, tag).flatMap((pin) =>
-      pin.mediaIds.map((mediaId) => ({ survey: content.survey, pin, mediaId })),
-    ),
+    listPhotoPins(content, tag).flatMap((pin) => listPinPhotos(content.survey, pin, projectMedia)),
   );
 }
 
