@@ -1,3 +1,5 @@
+export * from './copyProject';
+export * from './describeConflict';
 export * from './localEdits';
 export * from './pullPage';
 export * from './resolvePush';

@@ -1,4 +1,4 @@
-import { LIMITS, type Media, UNDERLAY_MAX_SIDE_PX } from '@levelmark/core';
+import { LIMITS, type Media, PHOTO_JPEG_OPTIONS, UNDERLAY_MAX_SIDE_PX } from '@levelmark/core';
 
 import type { JpegOptions } from '../adapters/imageProcessor';
 import { UserFacingError } from '../api/requestErrors';
@@ -15,7 +15,7 @@ import { uploadFile } from './uploads';
 type ImageKind = 'photo' | 'underlay';
 
 const JPEG_OPTIONS: Record<ImageKind, JpegOptions> = {
-  photo: { maxSidePx: 2048, quality: 0.8 },
+  photo: PHOTO_JPEG_OPTIONS,
   underlay: { maxSidePx: UNDERLAY_MAX_SIDE_PX, quality: 0.85 },
 };
 
