@@ -13,6 +13,8 @@ const crackTypeSchema = z.enum([
 ]);
 export type CrackType = z.infer<typeof crackTypeSchema>;
 
+export const CRACK_TYPES = crackTypeSchema.options;
+
 export const CRACK_TYPE_LABELS: Record<CrackType, string> = {
   vertical: 'Vertical',
   horizontal: 'Horizontal',

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { formatCrackWidth } from './crackWidth';
+import { formatCrackWidth, parseCrackWidth } from './crackWidth';
 
 describe('formatCrackWidth', () => {
   it.each([
@@ -15,5 +15,24 @@ describe('formatCrackWidth', () => {
 
   it('keeps hundredths of a millimetre in metric', () => {
     expect(formatCrackWidth(0.25, 'metric')).toBe('0.25 mm');
+  });
+});
+
+describe('parseCrackWidth', () => {
+  it.each([
+    ['0.1', 'metric', 0.1],
+    ['100', 'metric', 100],
+    ['1/4', 'imperial', 6.35],
+  ] as const)('accepts %s in %s units', (text, units, widthMm) => {
+    expect(parseCrackWidth(text, units)).toEqual({ widthMm });
+  });
+
+  it.each([
+    ['0.09', 'metric'],
+    ['100.1', 'metric'],
+    ['4', 'imperial'],
+    ['1/', 'imperial'],
+  ] as const)('rejects %s in %s units', (text, units) => {
+    expect(parseCrackWidth(text, units)).toHaveProperty('error');
   });
 });

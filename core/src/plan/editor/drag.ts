@@ -3,8 +3,8 @@ import { isPointInPolygon } from '../../geometry/polygon';
 import type { Point } from '../../records/fields';
 import { addDraftPoint, isDraftTool, snapDraftPoint } from './draft';
 import { previewMove } from './move';
-import { previewCrackStroke, previewRoomRectangle } from './placement';
-import { addRecord, validateResult } from './results';
+import { addDrawnItem, previewCrackStroke, previewRoomRectangle } from './placement';
+import { validateResult } from './results';
 import { findHitTarget, findSelectedItem, HIT_RADIUS_PX } from './selection';
 import type {
   DragPreview,
@@ -108,7 +108,7 @@ export function endDrag(
   const { edit } = previewDrag(state, extendDrag(state.drag, point), context);
   const [record] = edit;
   if (!record) return { state: idleState };
-  return state.drag.target
-    ? validateResult(idleState, context, { state: idleState, edit })
-    : addRecord(idleState, context, record);
+  if (!state.drag.target && record.recordType === 'planItem')
+    return addDrawnItem(idleState, record, context);
+  return validateResult(idleState, context, { state: idleState, edit });
 }

@@ -129,12 +129,18 @@ export function previewCrackStroke(
 ): DragPreview {
   const snap = snapPosition(end, state, context);
   const stroke = [snapPosition(start, state, context).point, ...points.slice(1, -1), snap.point];
-  return {
-    edit: [
-      createCrack(context, simplifyStroke(stroke, STROKE_TOLERANCE_PX / context.viewport.pxPerM)),
-    ],
-    snap,
-  };
+  return { edit: [createCrack(context, stroke)], snap };
+}
+
+/** Simplifies a crack's stroke only now, because that is too slow for every move of a drag. */
+export function addDrawnItem(
+  state: PlanEditorState,
+  item: PlanItem,
+  context: PlanEditorContext,
+): PlanEditorResult {
+  const toleranceM = STROKE_TOLERANCE_PX / context.viewport.pxPerM;
+  const points = item.kind === 'crack' ? simplifyStroke(item.points, toleranceM) : item.points;
+  return addRecord(state, context, { ...item, points });
 }
 
 export function previewRoomRectangle(
