@@ -22,7 +22,9 @@ import { registerMediaRoutes } from './media/routes';
 import { registerProjectRoutes } from './projects/routes';
 import { registerPrintRoutes } from './reports/printRoutes';
 import { registerShareRoutes } from './reports/routes';
+import { registerSiteConditionsRoutes } from './site-conditions/routes';
 import { registerSyncRoutes } from './sync/routes';
+import { registerUnderlayRoutes } from './underlays/routes';
 
 const ROUTE_GROUPS = [
   registerHealthRoutes,
@@ -30,6 +32,8 @@ const ROUTE_GROUPS = [
   registerPasswordRoutes,
   registerSyncRoutes,
   registerMediaRoutes,
+  registerUnderlayRoutes,
+  registerSiteConditionsRoutes,
   registerShareRoutes,
   registerPrintRoutes,
   registerProjectRoutes,

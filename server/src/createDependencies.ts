@@ -4,6 +4,7 @@ import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { WEB_DIRECTORY } from './paths';
 import type { Settings } from './settings';
+import { PUBLIC_SITE_SOURCES } from './site-conditions/publicSources';
 
 /** Creates the production dependencies. */
 export function createDependencies(settings: Settings): ServerDependencies {
@@ -19,6 +20,7 @@ export function createDependencies(settings: Settings): ServerDependencies {
     trustedProxies: settings.TRUSTED_PROXIES,
     mailer: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, sender) : undefined,
     chromiumPath: settings.CHROMIUM_PATH,
+    siteSources: PUBLIC_SITE_SOURCES,
     getNowMs: Date.now,
   };
 }

@@ -1,6 +1,7 @@
 import type { Database } from './database/connection';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
+import type { SiteSources } from './site-conditions/sources';
 
 /** Everything that an entry point passes to `buildServer`. */
 export interface ServerDependencies {
@@ -14,6 +15,7 @@ export interface ServerDependencies {
   webDirectory: string;
   /** Comma-separated addresses whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string;
+  siteSources: SiteSources;
   mailer?: Mailer;
   chromiumPath?: string;
   getNowMs: () => number;

@@ -1,2 +1,3 @@
 export * from './buildScanEdit';
 export * from './convertScanToPlan';
+export * from './scannedWallsScene';

@@ -1,4 +1,5 @@
 export * from './coordinates';
 export * from './describeSiteConditions';
+export * from './fetchSchedule';
 export * from './parseCoordinates';
 export * from './selectSiteConditions';

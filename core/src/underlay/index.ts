@@ -1,3 +1,4 @@
 export * from './attachUnderlay';
+export * from './calibrationScene';
 export * from './rescalePlan';
 export * from './underlayLayer';

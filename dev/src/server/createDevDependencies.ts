@@ -3,6 +3,7 @@ import type { ServerDependencies } from '@levelmark/server/dependencies';
 import { createLogger } from '@levelmark/server/logger';
 import { WEB_DIRECTORY } from '@levelmark/server/paths';
 
+import { createFakeSiteSources } from '../fakes/siteSources';
 import { findOptionalChromiumPath } from '../prerequisites';
 
 export interface DevDependencyOptions extends Partial<ServerDependencies> {
@@ -23,6 +24,7 @@ export function createDevDependencies({
     webDirectory: WEB_DIRECTORY,
     trustedProxies: 'loopback',
     chromiumPath: findOptionalChromiumPath(),
+    siteSources: createFakeSiteSources(),
     getNowMs: Date.now,
     ...overrides,
   };

@@ -16,6 +16,21 @@ export const TONE_COLORS = {
 } as const;
 export type Tone = keyof typeof TONE_COLORS;
 
+/** The drought colours are those of the U.S. Drought Monitor's maps. */
+export const SITE_COLORS = {
+  rain: '#4393C3',
+  evaporation: '#E08A3C',
+  shrinkSwell: { low: '#EBDDC3', moderate: '#CFA66B', high: '#9A6330' },
+  drought: {
+    none: PALETTE.divider,
+    D0: '#FFFF00',
+    D1: '#FCD37F',
+    D2: '#FFAA00',
+    D3: '#E60000',
+    D4: '#730000',
+  },
+} as const;
+
 // Android does not select a weight within a loaded family, so each weight is a family of its own.
 export const FONTS = {
   regular: 'Roboto_400Regular',

@@ -5,6 +5,7 @@ import { deleteExpiredSessions } from '../auth/sessions';
 import type { ServerDependencies } from '../dependencies';
 import { deleteStaleTemporaryFiles } from '../media/files';
 import { purgeExpiredProjects } from '../projects/purge';
+import { deleteExpiredSiteValues } from '../site-conditions/cache';
 import { deleteExpiredChangeResults } from '../sync/changeResults';
 
 /** Every step is idempotent, so several instances can run this at the same time. */
@@ -15,6 +16,7 @@ export async function runMaintenance(dependencies: ServerDependencies): Promise<
   await deleteExpiredSessions(database, nowMs);
   await deleteExpiredPasswordLinks(database, nowMs);
   await deleteExpiredChangeResults(database, nowMs);
+  await deleteExpiredSiteValues(database, nowMs);
   await deleteStaleTemporaryFiles(mediaDirectory, nowMs);
 }
 
