@@ -2,6 +2,7 @@ export * from './brandingPreview';
 export * from './choices';
 export * from './disclaimer';
 export * from './links';
+export { formatSurveyLabel } from './reportContext';
 export { buildReportDocument, type ReportDocument, type ReportInput } from './reportDocument';
 export * from './reportFile';
 export * from './reportPhotos';

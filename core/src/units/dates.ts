@@ -28,3 +28,15 @@ export function formatElapsedTime(timestampMs: number, nowMs: number): string {
   if (nowMs - timestampMs < millisecondsInMinute) return 'just now';
   return formatDistanceStrict(timestampMs, nowMs, { addSuffix: true, roundingMethod: 'floor' });
 }
+
+/** Formats how long before `now` an instrument was calibrated: `today`, `2 months ago`. */
+export function formatCalibrationAge(calibratedOn: number, now: Date): string {
+  const today = getCalendarDate(now);
+  return calibratedOn >= today
+    ? 'today'
+    : formatDistanceStrict(calibratedOn, today, {
+        addSuffix: true,
+        roundingMethod: 'floor',
+        in: utc,
+      });
+}

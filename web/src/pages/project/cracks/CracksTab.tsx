@@ -1,0 +1,79 @@
+import {
+  describeCrack,
+  findRoomAt,
+  formatCalendarDate,
+  formatCrackWidth,
+  getItemPosition,
+  listCracks,
+  listEarlierCrackWidths,
+  type PlanItem,
+} from '@levelmark/core';
+import { Badge, Card } from '@mantine/core';
+import { mdiFlashOutline } from '@mdi/js';
+import type { ReactElement, ReactNode } from 'react';
+import { type Column, DataTable } from '../../../components/common/DataTable';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { ItemSummary } from '../../../components/common/ItemSummary';
+import { useSession } from '../../../services/SessionContext';
+import { EditOnPlanButton } from '../EditOnPlanButton';
+import { useSurveyContext } from '../projectContext';
+
+export function CracksTab(): ReactElement {
+  const { units } = useSession().company;
+  const { content, earlierSurveys } = useSurveyContext();
+  const cracks = listCracks(content.planItems);
+
+  if (cracks.length === 0)
+    return (
+      <Card>
+        <EmptyState
+          icon={mdiFlashOutline}
+          title="No cracks marked"
+          description="Draw one on the plan with the Crack tool."
+        />
+      </Card>
+    );
+
+  function renderEarlierWidths(crack: PlanItem): ReactNode {
+    const widths = listEarlierCrackWidths(crack, earlierSurveys);
+    if (widths.length === 0) return '–';
+    return widths.map(({ surveyId, date, widthMm }) => (
+      <div key={surveyId}>
+        {formatCrackWidth(widthMm, units)} on {formatCalendarDate(date)}
+      </div>
+    ));
+  }
+
+  const columns: Column<PlanItem>[] = [
+    {
+      header: 'Crack',
+      renderCell: (crack) => (
+        <ItemSummary
+          leading={<Badge color="danger">{crack.label}</Badge>}
+          title={describeCrack(crack, content.plan, units)}
+          subtitle={crack.text}
+        />
+      ),
+    },
+    {
+      header: 'Room',
+      visibleFrom: 'md',
+      widthPx: 200,
+      renderCell: (crack) => findRoomAt(getItemPosition(crack), content.planItems)?.label ?? '–',
+    },
+    { header: 'Earlier width', visibleFrom: 'sm', widthPx: 240, renderCell: renderEarlierWidths },
+    {
+      header: 'Actions',
+      isHeaderHidden: true,
+      align: 'right',
+      widthPx: 76,
+      renderCell: ({ id, label }) => <EditOnPlanButton recordId={id} subject={`crack ${label}`} />,
+    },
+  ];
+
+  return (
+    <Card p={4}>
+      <DataTable label="Cracks" columns={columns} rows={cracks} getRowKey={({ id }) => id} />
+    </Card>
+  );
+}

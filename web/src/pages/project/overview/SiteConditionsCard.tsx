@@ -1,0 +1,90 @@
+import {
+  ADD_LOCATION_TEXT,
+  describeSiteFigure,
+  findLatestSiteConditions,
+  formatTimestamp,
+  getProjectCoordinates,
+  SITE_DATA_CREDITS,
+  SITE_SOURCES,
+  type SiteHistory,
+  type SiteSource,
+} from '@levelmark/core';
+import { Card, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import {
+  mdiLayersOutline,
+  mdiMapMarkerOutline,
+  mdiWeatherPouring,
+  mdiWhiteBalanceSunny,
+} from '@mdi/js';
+import type { ReactElement } from 'react';
+import { IconTile } from '../../../components/common/IconTile';
+import { ItemSummary } from '../../../components/common/ItemSummary';
+import { useSession } from '../../../services/SessionContext';
+
+const SOURCE_ICONS: Record<SiteSource, string> = {
+  rainfall: mdiWeatherPouring,
+  soil: mdiLayersOutline,
+  drought: mdiWhiteBalanceSunny,
+};
+
+function SourceFigure({
+  history,
+  source,
+}: {
+  history: SiteHistory;
+  source: SiteSource;
+}): ReactElement {
+  const { company } = useSession();
+  const conditions = findLatestSiteConditions(history, source);
+  const { title, value, detail, sourceName } = describeSiteFigure(
+    source,
+    conditions,
+    company.units,
+  );
+
+  return (
+    <Group gap="sm" wrap="nowrap" align="flex-start">
+      <IconTile path={SOURCE_ICONS[source]} />
+      <div>
+        <Text size="xs" c="dimmed">
+          {title}
+        </Text>
+        <Text fw={500}>{value}</Text>
+        <Text size="sm">{detail}</Text>
+        <Text size="xs" c="dimmed" mt={4}>
+          {conditions
+            ? `${sourceName}, as of ${formatTimestamp(conditions.fetchedAt)}`
+            : 'Open Site conditions in the app to fetch it.'}
+        </Text>
+      </div>
+    </Group>
+  );
+}
+
+export function SiteConditionsCard({ history }: { history: SiteHistory }): ReactElement {
+  return (
+    <Card>
+      <Stack>
+        <Title order={2}>Site conditions</Title>
+        {getProjectCoordinates(history.project) ? (
+          <>
+            <SimpleGrid cols={{ base: 1, lg: 3 }}>
+              {SITE_SOURCES.map((source) => (
+                <SourceFigure key={source} history={history} source={source} />
+              ))}
+            </SimpleGrid>
+            <Text size="xs" c="dimmed">
+              {SITE_DATA_CREDITS.join(' ')}
+            </Text>
+          </>
+        ) : (
+          <ItemSummary
+            leading={<IconTile path={mdiMapMarkerOutline} />}
+            title={ADD_LOCATION_TEXT}
+            subtitle="Rainfall, soil and drought need coordinates. Edit the project to add them."
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  type ElevationGrid,
+  formatElevation,
+  formatElevationValue,
+  formatNodeName,
+  getElevationUnit,
+  type NodeElevation,
+  type SurveyNode,
+} from '@levelmark/core';
+import { Badge, Text } from '@mantine/core';
+import { compact, sortBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { CommitInput } from '../../../components/common/CommitInput';
+import { DataTable } from '../../../components/common/DataTable';
+import { useSession } from '../../../services/SessionContext';
+import { useSurveyContext } from '../projectContext';
+import { correctReading } from './correctReading';
+
+interface ReadingRow extends NodeElevation {
+  node: SurveyNode;
+}
+
+interface ReadingsTableProps {
+  grid: ElevationGrid;
+  onSelect: (nodeId: string) => void;
+}
+
+export function ReadingsTable({ grid, onSelect }: ReadingsTableProps): ReactElement {
+  const { units } = useSession().company;
+  const { editor } = useSurveyContext();
+  const rows = sortBy(grid.route, ['y', 'x']).flatMap((node) => {
+    const elevation = grid.elevationsByNodeId.get(node.nodeId);
+    return elevation ? [{ ...elevation, node }] : [];
+  });
+
+  function renderPoint({ node, correction, valueMm }: ReadingRow): ReactElement {
+    return (
+      <>
+        <Text size="sm" fw={500}>
+          {formatNodeName(node)}
+        </Text>
+        <Text size="xs" c="dimmed">
+          {compact([
+            node.room?.label,
+            correction && `${formatElevation(valueMm, units)} after ${correction.name}`,
+          ]).join(' · ')}
+        </Text>
+        {grid.outlierNodeIds.has(node.nodeId) && <Badge color="warning">Check this reading</Badge>}
+      </>
+    );
+  }
+
+  function renderValue({ node, reading, correction }: ReadingRow): ReactElement {
+    if (!reading) return <Badge>Reference</Badge>;
+    const saveValue = (text: string): string | undefined => {
+      const result = correctReading(reading, text, units, correction?.offsetMm);
+      if ('error' in result) return result.error;
+      editor.saveEdit([result]);
+    };
+    return (
+      <div data-node-id={node.nodeId}>
+        <CommitInput
+          aria-label={`Reading at ${formatNodeName(node)}`}
+          value={formatElevationValue(reading.valueMm, units)}
+          onCommit={saveValue}
+          onFocus={() => onSelect(node.nodeId)}
+        />
+      </div>
+    );
+  }
+
+  const columns = [
+    { header: 'Point', renderCell: renderPoint },
+    { header: `Measured (${getElevationUnit(units)})`, widthPx: 130, renderCell: renderValue },
+  ];
+  return (
+    <DataTable
+      isCompact
+      label="Readings"
+      columns={columns}
+      rows={rows}
+      getRowKey={({ nodeId }) => nodeId}
+    />
+  );
+}

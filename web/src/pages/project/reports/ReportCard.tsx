@@ -1,0 +1,97 @@
+import {
+  describeChosenSurveys,
+  describeReportFile,
+  formatTimestamp,
+  getReportFileName,
+  getReportLinkState,
+  isReportOutdated,
+  type ProjectContent,
+  type Report,
+  REPORT_LINK_LABELS,
+  REPORT_OUTDATED_MESSAGE,
+  type ReportLinkState,
+} from '@levelmark/core';
+import { Badge, Button, Card, Group, Stack, Text, Title } from '@mantine/core';
+import { mdiFileDocumentOutline, mdiLinkVariant, mdiTrayArrowDown } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { Icon } from '../../../components/common/Icon';
+import { IconTile } from '../../../components/common/IconTile';
+import { Notice } from '../../../components/common/Notice';
+import { showResultToast } from '../../../components/common/toasts';
+import type { Tone } from '../../../constants/theme';
+import { useShareReportMutation } from '../../../services/api/reportsApi';
+import { useNowMs } from '../../../services/useNowMs';
+import { ShareLink } from './ShareLink';
+
+const LINK_TONES: Record<ReportLinkState, Tone> = {
+  notShared: 'neutral',
+  live: 'success',
+  expired: 'warning',
+  revoked: 'danger',
+};
+
+interface ReportCardProps {
+  report: Report;
+  projectContent: ProjectContent;
+}
+
+export function ReportCard({ report, projectContent }: ReportCardProps): ReactElement {
+  const nowMs = useNowMs();
+  const [shareReport, shareRequest] = useShareReportMutation();
+  const linkState = getReportLinkState(report, nowMs);
+  const fileUrl = projectContent.media.find(({ id }) => id === report.mediaId)?.remoteUrl;
+  const surveys = describeChosenSurveys(projectContent, report);
+
+  return (
+    <Card component="article">
+      <Stack>
+        <Group gap="sm">
+          <Group gap="sm" wrap="nowrap" flex="1 1 300px">
+            <IconTile path={mdiFileDocumentOutline} sizePx={48} />
+            <div>
+              <Group gap="xs">
+                <Title order={2}>{formatTimestamp(report.createdAt, 'MMM d, yyyy, h:mm a')}</Title>
+                <Badge color={LINK_TONES[linkState]}>{REPORT_LINK_LABELS[linkState]}</Badge>
+              </Group>
+              <Text size="sm" c="dimmed">
+                {[surveys.title, surveys.subtitle, describeReportFile(report, projectContent)].join(
+                  ' · ',
+                )}
+              </Text>
+            </div>
+          </Group>
+          {fileUrl && (
+            <Button
+              component="a"
+              href={fileUrl}
+              download={getReportFileName(report, projectContent)}
+              variant="default"
+              leftSection={<Icon path={mdiTrayArrowDown} />}
+            >
+              Download
+            </Button>
+          )}
+          {fileUrl && linkState !== 'live' && (
+            <Button
+              leftSection={<Icon path={mdiLinkVariant} />}
+              loading={shareRequest.isLoading}
+              onClick={() => showResultToast(shareReport(report.id))}
+            >
+              Create link
+            </Button>
+          )}
+        </Group>
+        {!fileUrl && (
+          <Notice
+            tone="warning"
+            message="The phone that made this report has not uploaded its PDF yet."
+          />
+        )}
+        {isReportOutdated(report, projectContent) && (
+          <Notice tone="warning" message={REPORT_OUTDATED_MESSAGE} />
+        )}
+        {linkState === 'live' && <ShareLink report={report} project={projectContent.project} />}
+      </Stack>
+    </Card>
+  );
+}
