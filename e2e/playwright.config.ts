@@ -27,6 +27,7 @@ export default defineConfig({
     { name: 'screenshots-small', testDir: 'screenshots/app', use: SMALL_PHONE },
     { name: 'screenshots-phone', testDir: 'screenshots/app', use: PHONE },
     { name: 'screenshots-tablet', testDir: 'screenshots/app', use: TABLET },
+    { name: 'screenshots-report', testDir: 'screenshots/report' },
     { name: 'screenshots-web', testDir: 'screenshots/web', use: DESKTOP },
     { name: 'screenshots-web-narrow', testDir: 'screenshots/web', use: PHONE },
   ],

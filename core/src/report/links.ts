@@ -14,12 +14,15 @@ export const REPORT_LINK_LABELS: Record<ReportLinkState, string> = {
 };
 
 export interface ShareDetails {
-  project: Project;
-  company: Company;
+  project: Pick<Project, 'address' | 'homeownerEmail'>;
+  company: Pick<Company, 'name'>;
   link: ShareResponse;
 }
 
-export function getReportLinkState(report: Report, nowMs: number): ReportLinkState {
+export function getReportLinkState(
+  report: Pick<Report, 'revoked' | 'shareExpiresAt'>,
+  nowMs: number,
+): ReportLinkState {
   if (report.revoked) return 'revoked';
   if (report.shareExpiresAt === undefined) return 'notShared';
   return nowMs < report.shareExpiresAt ? 'live' : 'expired';

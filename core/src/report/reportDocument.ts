@@ -78,7 +78,7 @@ function listDrawingChapters(
     pages.flatMap((page) => layOutDrawingPage(page, layout, context));
   return [
     { title: 'Floor plan', blocks: layOutPages(planPages) },
-    { title: 'Cracks and notes', blocks: buildCracksAndNotes(context) },
+    { title: 'Cracks and notes', blocks: buildCracksAndNotes(topos, context) },
     { title: 'Floor elevations', blocks: layOutPages(elevationPages) },
     { title: 'Change over time', blocks: layOutPages(changePages) },
   ];

@@ -34,7 +34,7 @@ export function buildDrawingRecords(
     ...convertFromFeet(position),
   }));
   return [
-    { ...createEmptyPlan(survey), outline },
+    { ...createEmptyPlan(survey), outline, northAngleDeg: 0 },
     ...house.rooms.map(({ points, hasCarpet, ...fields }) => createItem('room', points, fields)),
     ...house.doors.map(({ points, ...fields }) => createItem('door', points, fields)),
     ...house.cracks.map(({ points, ...fields }, index) =>

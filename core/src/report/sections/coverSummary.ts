@@ -118,6 +118,10 @@ export function createCoverSummary(
   ])
     .slice(0, MAX_FIGURE_COUNT)
     .map((figure) => addTopMargin(16, createFigure(figure, FIGURES_WIDTH_PX)));
+  const fittingFigures = figures.filter(
+    (_figure, index) =>
+      stackBlocks(figures.slice(0, index + 1)).heightPx <= heightPx - 2 * PADDING_Y_PX,
+  );
 
   const mapWidthPx = widthPx - 2 * PADDING_X_PX - FIGURES_WIDTH_PX - COLUMN_GAP_PX;
   const legend = topo && createTopoLegend(topo, mapWidthPx, 'cover', context);
@@ -129,7 +133,7 @@ export function createCoverSummary(
       block: stackBlocks([map, legend && addTopMargin(MAP_PADDING_PX, legend)]),
       widthPx: mapWidthPx,
     },
-    { block: stackBlocks(figures), widthPx: FIGURES_WIDTH_PX },
+    { block: stackBlocks(fittingFigures), widthPx: FIGURES_WIDTH_PX },
   ];
   const options = { className: 'summary', paddingXPx: PADDING_X_PX, paddingYPx: PADDING_Y_PX };
   return createBox(joinColumns(columns, 'center'), options);

@@ -16,9 +16,15 @@ import { formatCalendarDate } from '../../units/dates';
 import { formatLength } from '../../units/format';
 import type { ReportSeries } from '../choices';
 import { attachHeading, type Block } from '../layout/blocks';
+import { getFlowHeightPx } from '../layout/pagination';
 import { createTable, type TableColumn } from '../layout/table';
-import { createHeading, createSectionTitle } from '../layout/text';
+import { createHeading, createPageTitle, createSectionTitle } from '../layout/text';
 import { describeLocation, formatSurveyLabel, type ReportContext } from '../reportContext';
+import type { ReportTopos } from '../reportTopos';
+import { buildCrackMap } from './crackMap';
+
+/** A longer note moves from the narrow column of the crack table to the table of notes. */
+const MAX_CRACK_NOTE_LENGTH = 200;
 
 const CRACK_COLUMNS: TableColumn[] = [
   { title: 'Crack', weight: 42, isStrong: true },
@@ -34,6 +40,10 @@ const NOTE_COLUMNS: TableColumn[] = [
   { title: 'Location', weight: 1 },
   { title: 'Note', weight: 3.2 },
 ];
+
+function hasLongNote({ text = '' }: PlanItem): boolean {
+  return text.length > MAX_CRACK_NOTE_LENGTH;
+}
 
 function describeItemLocation(item: PlanItem, content: SurveyContent): string {
   return describeLocation(getBoundsCenter(getBounds(item.points)), content);
@@ -51,31 +61,50 @@ function listCrackCells(crack: PlanItem, series: ReportSeries, units: UnitSystem
     lengthM === undefined ? '' : formatLength(lengthM, units),
     formatCrackWidthStatus(crack, units),
     earlierWidths.join('\n'),
-    crack.text ?? '',
+    hasLongNote(crack) ? 'See Notes' : (crack.text ?? ''),
   ];
 }
 
-function buildSeriesTables(series: ReportSeries, { units, widthPx }: ReportContext): Block[] {
+function listNoteRows(content: SurveyContent): string[][] {
+  const crackRows = listCracks(content.planItems)
+    .filter(hasLongNote)
+    .map(({ label, text = '' }) => [`Crack ${label}`, text]);
+  const noteRows = filterItemsByKind(content.planItems, 'note').map(
+    (note) => note.text?.trim() && [describeItemLocation(note, content), note.text],
+  );
+  return [...crackRows, ...compact(noteRows)];
+}
+
+function buildSeriesSection(
+  series: ReportSeries,
+  topos: ReportTopos,
+  context: ReportContext,
+): Block[] {
+  const { units, widthPx, maxBlockHeightPx } = context;
   const { latest } = series;
   const crackRows = listCracks(latest.planItems).map((crack) =>
     listCrackCells(crack, series, units),
   );
-  const noteRows = compact(
-    filterItemsByKind(latest.planItems, 'note').map(
-      (note) => note.text?.trim() && [describeItemLocation(note, latest), note.text],
-    ),
-  );
-  const title = createSectionTitle('Cracks and notes', formatSurveyLabel(latest.survey), widthPx);
-  return attachHeading(title, [
+  const tables = [
     ...attachHeading(
       createHeading('Cracks', widthPx),
       createTable(CRACK_COLUMNS, crackRows, widthPx),
     ),
-    ...attachHeading(createHeading('Notes', widthPx), createTable(NOTE_COLUMNS, noteRows, widthPx)),
+    ...attachHeading(
+      createHeading('Notes', widthPx),
+      createTable(NOTE_COLUMNS, listNoteRows(latest), widthPx),
+    ),
+  ];
+  const topo = topos.elevations.find(({ content }) => content === latest);
+  const map = topo ? buildCrackMap(topo, maxBlockHeightPx - getFlowHeightPx(tables), context) : [];
+  const createTitle = map.length > 0 ? createPageTitle : createSectionTitle;
+  return attachHeading(createTitle('Cracks and notes', formatSurveyLabel(latest.survey), widthPx), [
+    ...tables,
+    ...map,
   ]);
 }
 
-export function buildCracksAndNotes(context: ReportContext): Block[] {
+export function buildCracksAndNotes(topos: ReportTopos, context: ReportContext): Block[] {
   if (!context.sections.includes('plan')) return [];
-  return context.allSeries.flatMap((series) => buildSeriesTables(series, context));
+  return context.allSeries.flatMap((series) => buildSeriesSection(series, topos, context));
 }
