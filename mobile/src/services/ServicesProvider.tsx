@@ -5,6 +5,7 @@ import { showErrorToast } from '../components/common/toast';
 import type { AppServices } from './createAppServices';
 import { ServicesContext, SessionStateContext } from './hooks/contexts';
 import type { MemberSession } from './session/memberSession';
+import { SiteConditionsFetcher } from './site/SiteConditionsFetcher';
 import { WRITE_FAILURE_MESSAGE } from './storage/replica';
 
 interface MemberProviderProps {
@@ -31,7 +32,12 @@ function MemberProvider({ session, children }: MemberProviderProps): ReactElemen
     if (hasWriteFailure) showErrorToast(WRITE_FAILURE_MESSAGE);
   }, [hasWriteFailure]);
 
-  return <Provider store={store}>{children}</Provider>;
+  return (
+    <Provider store={store}>
+      <SiteConditionsFetcher />
+      {children}
+    </Provider>
+  );
 }
 
 interface ServicesProviderProps {

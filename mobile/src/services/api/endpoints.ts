@@ -1,8 +1,13 @@
 import {
   type ChangeResult,
+  type Coordinates,
+  type RenderUnderlayResponse,
+  renderUnderlayResponseSchema,
   type SignInRequest,
   type SignInResponse,
   signInResponseSchema,
+  type SiteConditionsResponse,
+  siteConditionsResponseSchema,
   type SyncRequest,
   type SyncResponse,
   syncResponseSchema,
@@ -76,4 +81,27 @@ export async function downloadFile(
     throw new UnexpectedResponseError(`The content type of ${path} is neither an image nor a PDF`);
   }
   return new Uint8Array(response.data);
+}
+
+export async function getSiteConditions(
+  httpClient: AxiosInstance,
+  site: Coordinates,
+): Promise<SiteConditionsResponse> {
+  return parseResponse(
+    siteConditionsResponseSchema,
+    await httpClient.get('/site-conditions', { params: site }),
+  );
+}
+
+export async function renderPdfPages(
+  httpClient: AxiosInstance,
+  body: FormData,
+  { pageNumber, signal }: { pageNumber?: number; signal: AbortSignal },
+): Promise<RenderUnderlayResponse> {
+  const response = await httpClient.postForm('/underlays/render', body, {
+    params: { pageNumber },
+    signal,
+    timeout: FILE_TIMEOUT_MS,
+  });
+  return parseResponse(renderUnderlayResponseSchema, response);
 }

@@ -5,4 +5,5 @@ export type { SyncStatus } from '../store/syncSelectors';
 export * from './mediaHooks';
 export * from './projectHooks';
 export * from './sessionHooks';
+export * from './siteHooks';
 export * from './syncHooks';

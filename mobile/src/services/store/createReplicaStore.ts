@@ -1,5 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 
+import { siteFetchSlice, type SiteFetchState } from '../site/siteFetchSlice';
 import { type AccountState, createAccountReducer } from './accountSlice';
 import { activitySlice, type ActivityState } from './activitySlice';
 import { checkpointSlice, type CheckpointState } from './checkpointSlice';
@@ -14,6 +15,7 @@ export interface StoredState {
 
 export interface ReplicaState extends StoredState {
   activity: ActivityState;
+  siteFetches: SiteFetchState;
 }
 
 export type ReplicaStore = Store<ReplicaState>;
@@ -26,6 +28,7 @@ export function createReplicaStore(preloadedState: StoredState): ReplicaStore {
       records: recordsSlice.reducer,
       checkpoint: checkpointSlice.reducer,
       activity: activitySlice.reducer,
+      siteFetches: siteFetchSlice.reducer,
     },
     preloadedState,
     // Both development checks visit every record on every action.
