@@ -1,4 +1,10 @@
-import { type Bounds, fitViewport, type Scene, type Viewport } from '@levelmark/core';
+import {
+  type Bounds,
+  fitViewport,
+  PLAN_PADDING_PX,
+  type Scene,
+  type Viewport,
+} from '@levelmark/core';
 import { Box, Flex, Paper } from '@mantine/core';
 import { useElementSize } from '@mantine/hooks';
 import { mdiFitToScreenOutline, mdiMinus, mdiPlus } from '@mdi/js';
@@ -8,7 +14,6 @@ import { SceneImage } from './SceneImage';
 import { getScreenPoint, type PointerHandlers, usePointerGestures } from './usePointerGestures';
 import { zoomViewport } from './viewportChanges';
 
-const FIT_PADDING_PX = 48;
 const BUTTON_ZOOM_FACTOR = 1.5;
 const WHEEL_PX_PER_DOUBLING = 300;
 
@@ -34,7 +39,7 @@ export function PlanCanvas({
   const size = { widthPx: width, heightPx: height };
   const viewport = movedViewport
     ? { ...movedViewport, ...size }
-    : fitViewport(fittedBounds, size, FIT_PADDING_PX);
+    : fitViewport(fittedBounds, size, PLAN_PADDING_PX);
   const gestureProps = usePointerGestures(viewport, setViewport, handlers);
 
   const zoomWithWheel = useEffectEvent((event: WheelEvent, surface: Element) => {

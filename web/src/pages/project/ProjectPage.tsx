@@ -24,6 +24,7 @@ import { usePullProjectQuery } from '../../services/sync/projectSyncApi';
 import { selectProjectContent, selectSaveState } from '../../services/sync/selectors';
 import { NotFoundPage } from '../NotFoundPage';
 import { ProjectActions } from '../projects/ProjectActions';
+import { ConflictNotice } from './conflicts/ConflictNotice';
 import type { ProjectContext } from './projectContext';
 import { SaveFailureNotice, SaveStatus } from './SaveStatus';
 
@@ -100,6 +101,7 @@ export function ProjectPage(): ReactElement {
         {actions}
       </PageHeader>
       <SaveFailureNotice />
+      <ConflictNotice projectContent={projectContent} />
       <SectionNav label="Project" sections={TABS} />
       <Outlet key={content?.survey.id} context={context} />
       <UnsavedChangesGuard isActive={saveState !== 'saved'} />
