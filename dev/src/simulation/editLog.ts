@@ -1,0 +1,56 @@
+import type { SyncedRecord } from '@levelmark/core';
+
+// A power of two, so that an edit number survives as an exact reading value.
+const EDITS_PER_MM = 16;
+
+/** Every simulated edit writes a unique number into its record, by which it is found again. */
+export interface EditLog {
+  /** For each edit number, the numbers of the versions that its author saw and replaced. */
+  replacedNumbers: number[][];
+  /** The edits that reached the device's storage. */
+  acceptedNumbers: number[];
+  /** The conflict copies that a member saw and dismissed. */
+  dismissedNumbers: number[];
+  acceptedMediaIds: string[];
+}
+
+export function readEditNumber(record: SyncedRecord): number {
+  switch (record.recordType) {
+    case 'project':
+      return Number(record.notes);
+    case 'survey':
+      return Number(record.referenceNote);
+    case 'photoPin':
+      return Number(record.caption);
+    case 'reading':
+      return record.valueMm * EDITS_PER_MM;
+    default:
+      return NaN;
+  }
+}
+
+export function writeEditNumber(record: SyncedRecord, editNumber: number): SyncedRecord {
+  switch (record.recordType) {
+    case 'project':
+      return { ...record, notes: String(editNumber) };
+    case 'survey':
+      return { ...record, referenceNote: String(editNumber) };
+    case 'photoPin':
+      return { ...record, caption: String(editNumber) };
+    case 'reading':
+      return { ...record, valueMm: editNumber / EDITS_PER_MM };
+    default:
+      throw new Error(`A ${record.recordType} record has no field for an edit number`);
+  }
+}
+
+/** Lists the accepted edits that are not among `keptRecords`, and that nobody saw and replaced. */
+export function listLostEdits(log: EditLog, keptRecords: readonly SyncedRecord[]): number[] {
+  const accountedNumbers = new Set([...keptRecords.map(readEditNumber), ...log.dismissedNumbers]);
+  // Iterating a set also visits the items that are added meanwhile.
+  for (const editNumber of accountedNumbers) {
+    for (const replacedNumber of log.replacedNumbers[editNumber] ?? [])
+      accountedNumbers.add(replacedNumber);
+  }
+  return log.acceptedNumbers.filter((editNumber) => !accountedNumbers.has(editNumber));
+}
