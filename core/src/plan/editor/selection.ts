@@ -18,6 +18,7 @@ import { getItemPosition, type PlanDrawing } from '../drawing';
 import { listPlanDimensions } from '../scene/dimensionsScene';
 import { getDoorSwingPoints } from '../scene/doorsScene';
 import { MARKER_RADIUS_PX } from '../scene/markersScene';
+import { listLabelObstacles } from '../scene/planScene';
 import type { PlanEditorContext, PlanSelection } from './types';
 
 /** Half of a 44 pt touch target. */
@@ -148,7 +149,8 @@ export function findDimensionWall(
   { content, viewport, units }: PlanEditorContext,
 ): Wall | undefined {
   const screenPoint = convertToScreen(point, viewport);
-  const dimensions = listPlanDimensions(content.plan, viewport, units).filter(
+  const obstacles = listLabelObstacles(content, viewport);
+  const dimensions = listPlanDimensions(content.plan, viewport, units, obstacles).filter(
     ({ bounds, line, wall }) =>
       isPointInBounds(screenPoint, expandBounds(bounds, DIMENSION_MARGIN_PX)) &&
       getDistanceToSegment(screenPoint, line) < getDistanceToSegment(point, wall) * viewport.pxPerM,

@@ -1,7 +1,13 @@
 import { orderBy } from 'es-toolkit';
 
-import { type Bounds, getBounds } from '../../geometry/bounds';
-import { addPoints, getAngleDeg, rotatePoint, scalePoint } from '../../geometry/point';
+import { areBoundsOverlapping, type Bounds, getBounds } from '../../geometry/bounds';
+import {
+  addPoints,
+  getAngleDeg,
+  interpolatePoint,
+  rotatePoint,
+  scalePoint,
+} from '../../geometry/point';
 import { isPolygonClockwise } from '../../geometry/polygon';
 import { getSegmentLength, type Segment } from '../../geometry/segment';
 import { listWalls, type Wall } from '../../geometry/walls';
@@ -13,19 +19,22 @@ import { buildPolylinePath, type Primitive, roundPixel, type Scene } from '../..
 import { convertToScreen, type Viewport } from '../../scene/viewport';
 import { PALETTE } from '../../theme/palette';
 import { formatLength } from '../../units/format';
-import { getLeftNormal, getMidpoint } from '../segments';
+import { getLeftNormal } from '../segments';
 
 const LINE_OFFSET_PX = 20;
 const FONT_SIZE_PX = 11;
 const LABEL_HEIGHT_PX = 16;
 const LABEL_PADDING_PX = 3;
 const TICK_RADIUS_PX = 4;
+/** Positions along the line for a label whose middle position is under a marker. */
+const FALLBACK_LABEL_FRACTIONS = [0.35, 0.65, 0.2, 0.8, 0, 1];
 
 /** A wall's dimension line and label, in screen pixels. */
 interface Dimension<Measured extends Segment> {
   wall: Measured;
   line: Segment;
   text: string;
+  labelCenter: Point;
   labelWidthPx: number;
   labelAngleDeg: number;
   bounds: Bounds;
@@ -41,6 +50,7 @@ function measureWall<Measured extends Segment>(
   offsetPx: number,
   viewport: Viewport,
   units: UnitSystem,
+  obstacles: readonly Bounds[],
 ): Dimension<Measured> {
   const offset = scalePoint(getLeftNormal(wall), offsetPx);
   const line = {
@@ -50,15 +60,23 @@ function measureWall<Measured extends Segment>(
   const text = formatLength(getSegmentLength(wall), units);
   const labelWidthPx = estimateTextWidthPx(text, FONT_SIZE_PX) + 2 * LABEL_PADDING_PX;
   const labelAngleDeg = getReadableAngleDeg(line);
-  const corners = [-0.5, 0.5].flatMap((x) =>
+  const cornerOffsets = [-0.5, 0.5].flatMap((x) =>
     [-0.5, 0.5].map((y) =>
-      addPoints(
-        getMidpoint(line),
-        rotatePoint({ x: x * labelWidthPx, y: y * LABEL_HEIGHT_PX }, labelAngleDeg),
-      ),
+      rotatePoint({ x: x * labelWidthPx, y: y * LABEL_HEIGHT_PX }, labelAngleDeg),
     ),
   );
-  return { wall, line, text, labelWidthPx, labelAngleDeg, bounds: getBounds(corners) };
+  const positionLabel = (fraction: number): { labelCenter: Point; bounds: Bounds } => {
+    const labelCenter = interpolatePoint(line.start, line.end, fraction);
+    return {
+      labelCenter,
+      bounds: getBounds(cornerOffsets.map((corner) => addPoints(labelCenter, corner))),
+    };
+  };
+  const middlePosition = positionLabel(0.5);
+  const freePosition = [middlePosition, ...FALLBACK_LABEL_FRACTIONS.map(positionLabel)].find(
+    ({ bounds }) => !obstacles.some((obstacle) => areBoundsOverlapping(bounds, obstacle)),
+  );
+  return { wall, line, text, labelWidthPx, labelAngleDeg, ...(freePosition ?? middlePosition) };
 }
 
 /** Lays out the dimensions of consecutive `walls` on their outer side. Longer walls win the space. */
@@ -66,13 +84,14 @@ export function layOutDimensions<Measured extends Segment>(
   walls: readonly Measured[],
   viewport: Viewport,
   units: UnitSystem,
+  obstacles: readonly Bounds[] = [],
 ): Dimension<Measured>[] {
   const corners = walls.flatMap(({ start, end }) => [start, end]);
   const isOutsideOnLeft = walls.length < 2 || isPolygonClockwise(corners);
   const offsetPx = isOutsideOnLeft ? LINE_OFFSET_PX : -LINE_OFFSET_PX;
   const dimensions = orderBy(walls, [getSegmentLength], ['desc'])
     .filter((wall) => getSegmentLength(wall) * viewport.pxPerM >= LINE_OFFSET_PX)
-    .map((wall) => measureWall(wall, offsetPx, viewport, units));
+    .map((wall) => measureWall(wall, offsetPx, viewport, units, obstacles));
   return removeOverlappingLabels(dimensions);
 }
 
@@ -80,8 +99,9 @@ export function listPlanDimensions(
   plan: Plan,
   viewport: Viewport,
   units: UnitSystem,
+  obstacles: readonly Bounds[] = [],
 ): Dimension<Wall>[] {
-  return plan.isScaled ? layOutDimensions(listWalls(plan.outline), viewport, units) : [];
+  return plan.isScaled ? layOutDimensions(listWalls(plan.outline), viewport, units, obstacles) : [];
 }
 
 function buildTickPath(center: Point, lineAngleDeg: number): string {
@@ -96,8 +116,13 @@ function buildLinePath({ line, labelAngleDeg }: Dimension<Segment>): string {
   return buildPolylinePath(ends) + ends.map((end) => buildTickPath(end, labelAngleDeg)).join('');
 }
 
-function buildLabel({ line, text, labelWidthPx, labelAngleDeg }: Dimension<Segment>): Primitive {
-  const { x, y } = getMidpoint(line);
+function buildLabel({
+  labelCenter,
+  text,
+  labelWidthPx,
+  labelAngleDeg,
+}: Dimension<Segment>): Primitive {
+  const { x, y } = labelCenter;
   return {
     type: 'group',
     transform: `translate(${roundPixel(x)} ${roundPixel(y)}) rotate(${labelAngleDeg})`,

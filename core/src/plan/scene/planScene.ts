@@ -24,7 +24,10 @@ export interface PlanSceneInput {
   viewport: Viewport;
 }
 
-function listLabelObstacles({ planItems, photoPins }: PlanDrawing, viewport: Viewport): Bounds[] {
+export function listLabelObstacles(
+  { planItems, photoPins }: PlanDrawing,
+  viewport: Viewport,
+): Bounds[] {
   const markers = planItems.filter(({ kind }) => kind === 'symbol' || kind === 'note');
   const centers = convertAllToScreen([...markers.map(getItemPosition), ...photoPins], viewport);
   return [
@@ -41,16 +44,14 @@ function listLabelObstacles({ planItems, photoPins }: PlanDrawing, viewport: Vie
  */
 export function buildDrawingScene({ drawing, symbols, units, viewport }: PlanSceneInput): Scene {
   const { plan, planItems, photoPins } = drawing;
-  const dimensions = listPlanDimensions(plan, viewport, units);
+  const markerBounds = listLabelObstacles(drawing, viewport);
+  const dimensions = listPlanDimensions(plan, viewport, units, markerBounds);
   const labels = [
     ...listCrackLabels(planItems, viewport),
     ...listRoomLabels(planItems, viewport),
     ...listNoteLabels(planItems, viewport),
   ];
-  const obstacles = [
-    ...dimensions.map(({ bounds }) => bounds),
-    ...listLabelObstacles(drawing, viewport),
-  ];
+  const obstacles = [...dimensions.map(({ bounds }) => bounds), ...markerBounds];
   const walls = [...buildOutlineScene(plan.outline, viewport), ...drawDimensions(dimensions)];
   return [
     ...buildRoomsScene(planItems, viewport),
