@@ -7,6 +7,8 @@ import { scheduleMaintenance } from './operations/maintenance';
 import { runCommand } from './operations/runCommand';
 import { parseSettings } from './settings';
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 await runCommand(async () => {
   const settings = parseSettings(process.env);
   const dependencies = createDependencies(settings);
@@ -15,6 +17,11 @@ await runCommand(async () => {
 
   const server = await buildServer(dependencies);
   const stopMaintenance = scheduleMaintenance(dependencies);
+  server.addHook('preClose', (done) => {
+    // A keep-alive connection whose request ends during shutdown would stay open until its timeout.
+    setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
+    done();
+  });
   server.addHook('onClose', async () => {
     await stopMaintenance();
     await dependencies.database.$client.end();

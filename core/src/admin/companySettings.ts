@@ -28,7 +28,7 @@ export type UpdateCompanyRequest = z.infer<typeof updateCompanyRequestSchema>;
 export const renameSymbolRequestSchema = z.object({ name: requiredNameSchema });
 
 export const createSymbolRequestSchema = renameSymbolRequestSchema.extend({
-  svgPath: symbolSchema.shape.svgPath,
+  svgPath: symbolSchema.shape.svgPath.regex(/^m[mlhvcsqtaze\d\s,.+-]+$/i, 'Enter SVG path data'),
 });
 export type CreateSymbolRequest = z.infer<typeof createSymbolRequestSchema>;
 

@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import {
   type Change,
   type ChangeResult,
+  type PullCursors,
   type SignInRequest,
   type SignInResponse,
   signInResponseSchema,
+  type SyncedRecord,
   type SyncRequest,
   type SyncResponse,
   syncResponseSchema,
@@ -78,4 +80,27 @@ export function createApiClient(url: string, session: SignInResponse): ApiClient
 export async function signIn(url: string, account: SignInRequest): Promise<ApiClient> {
   const response = await sendRequest('POST', `${url}/auth/sign-in`, account);
   return createApiClient(url, signInResponseSchema.parse(await readSuccessBody(response)));
+}
+
+/** Returns the JSON body of a response of any status. */
+export async function readJson(pendingResponse: Promise<Response>): Promise<unknown> {
+  return (await pendingResponse).json();
+}
+
+export async function readBytes(pendingResponse: Promise<Response>): Promise<Buffer> {
+  return Buffer.from(await (await pendingResponse).arrayBuffer());
+}
+
+/** Pulls every page after `cursors`. */
+export async function pullAllRecords(
+  client: ApiClient,
+  cursors: Partial<PullCursors>,
+): Promise<SyncedRecord[]> {
+  const { records, hasMore, indexCursor, projectCursors } = await client.sync(cursors);
+  const laterRecords = hasMore ? await pullAllRecords(client, { indexCursor, projectCursors }) : [];
+  return [...records.map(({ record }) => record), ...laterRecords];
+}
+
+export function pullProjectContent(client: ApiClient, projectId: string): Promise<SyncedRecord[]> {
+  return pullAllRecords(client, { projectCursors: { [projectId]: 0 } });
 }

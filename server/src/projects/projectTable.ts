@@ -1,11 +1,15 @@
-import type { Project, ProjectTableQuery, ProjectTableResponse } from '@levelmark/core';
+import {
+  normalizeSearchText,
+  type Project,
+  type ProjectTableQuery,
+  type ProjectTableResponse,
+} from '@levelmark/core';
 import { and, asc, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { ServerDependencies } from '../dependencies';
 import { records } from '../sync/schema';
 import { getPurgeCutoff } from './purge';
 import { projectSummaries as summaries } from './schema';
-import { normalizeSearchText } from './searchText';
 
 const SORT_ORDERS: Record<ProjectTableQuery['sort'], SQL> = {
   lastChange: desc(summaries.changedAt),
@@ -14,7 +18,7 @@ const SORT_ORDERS: Record<ProjectTableQuery['sort'], SQL> = {
 };
 
 function buildFilter(companyId: string, query: ProjectTableQuery, nowMs: number): SQL | undefined {
-  const words = normalizeSearchText(query.search).match(/[^\s,]+/g) ?? [];
+  const words = normalizeSearchText(query.search).match(/\S+/g) ?? [];
   return and(
     eq(summaries.companyId, companyId),
     query.status === 'active'

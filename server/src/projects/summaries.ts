@@ -1,5 +1,6 @@
 import {
   filterRecordsByType,
+  normalizeSearchText,
   type Project,
   RECENT_PROJECT_COUNT,
   type SyncedRecord,
@@ -9,7 +10,6 @@ import { and, count, desc, eq, inArray, isNull, max, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import { records } from '../sync/schema';
 import { projectSummaries as summaries } from './schema';
-import { normalizeSearchText } from './searchText';
 
 async function upsertProjectFields(transaction: Executor, projects: Project[]): Promise<void> {
   const rows = projects.map((project) => ({
