@@ -4,6 +4,9 @@ import { isAxiosError } from 'axios';
 const CONNECTION_MESSAGE = 'Can’t reach the server. Check your connection and try again.';
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 
+// A proxy or a captive portal answers with these when it does not pass a request on.
+const GATEWAY_STATUSES = [502, 503, 504, 511];
+
 /** A successful response that is not the API's, such as the page of a captive portal. */
 export class UnexpectedResponseError extends Error {
   override name = 'UnexpectedResponseError';
@@ -24,7 +27,11 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
 
 /** True when the request got no response from the server. */
 export function isConnectionError(error: unknown): boolean {
-  return error instanceof UnexpectedResponseError || (isAxiosError(error) && !error.response);
+  if (!isAxiosError(error)) return error instanceof UnexpectedResponseError;
+  return (
+    !error.response ||
+    (GATEWAY_STATUSES.includes(error.response.status) && !getErrorResponse(error))
+  );
 }
 
 /** True for any failed request, as opposed to a fault on the device. */

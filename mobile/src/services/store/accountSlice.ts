@@ -2,6 +2,7 @@ import type { CompanyData, Member, UnitSystem } from '@levelmark/core';
 import { createAction, createReducer, type Reducer } from '@reduxjs/toolkit';
 
 import { applySyncResponse, resetDatabaseEpoch } from './actions';
+import { checkpointActions } from './checkpointSlice';
 
 export interface AccountState {
   member: Member;
@@ -19,6 +20,15 @@ export function createAccountReducer(initialState: AccountState): Reducer<Accoun
       state.units = payload;
     });
     builder.addCase(resetDatabaseEpoch, (state) => {
+      state.companyVersion = 0;
+    });
+    builder.addCase(checkpointActions.clearCursors, (state) => {
+      state.companyData = {
+        ...state.companyData,
+        members: [state.member],
+        symbols: [],
+        equipment: [],
+      };
       state.companyVersion = 0;
     });
     builder.addCase(applySyncResponse, (state, { payload }) => {

@@ -18,6 +18,8 @@ export interface SentChange {
   baseVersion: number;
   record: SyncedRecord;
   isRestore?: boolean;
+  /** True for the creation of a project that is already deleted on the device. */
+  precedesDeletion?: boolean;
 }
 
 /** A record with all of its sync state, so that one storage write keeps the two consistent. */

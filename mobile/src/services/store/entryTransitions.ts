@@ -57,6 +57,14 @@ export function dropPendingEdit(entry: RecordEntry): RecordEntry | undefined {
 export function markSent(entry: RecordEntry, changeId: string): RecordEntry {
   const { record, pending } = entry;
   if (!pending || entry.sent) return entry;
+  if (record.recordType === 'project' && record.deleted && !entry.server && !pending.isResend) {
+    // The server accepts the content only while the project is undeleted. The tombstone follows as a later edit.
+    const undeleted = { ...record, deleted: false, updatedAt: record.updatedAt - 1 };
+    return {
+      ...entry,
+      sent: { changeId, record: undeleted, baseVersion: 0, precedesDeletion: true },
+    };
+  }
   return {
     ...entry,
     sent: { changeId, record, baseVersion: pending.baseVersion, isRestore: pending.isRestore },
@@ -73,7 +81,8 @@ export function applyChangeResult(
   const hasLaterEdit = entry.record.updatedAt !== sent.record.updatedAt;
 
   if (result.status === 'rejected') {
-    const rejection = hasLaterEdit ? undefined : { code: result.code, message: result.message };
+    const isOutdated = hasLaterEdit && !sent.precedesDeletion;
+    const rejection = isOutdated ? undefined : { code: result.code, message: result.message };
     return { ...entry, sent: undefined, pending: { ...pending, rejection } };
   }
 

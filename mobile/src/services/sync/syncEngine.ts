@@ -6,7 +6,6 @@ import {
   isRequestError,
   UserFacingError,
 } from '../api/requestErrors';
-import { createTaskQueue } from '../createTaskQueue';
 import { cacheOwnFiles } from '../media/downloads';
 import { uploadQueuedFiles } from '../media/uploads';
 import { reportError } from '../reportError';
@@ -15,7 +14,7 @@ import { evictUnusedProjects } from './eviction';
 import type { SyncContext } from './syncContext';
 import { syncRecords } from './syncRecords';
 
-/** Records, uploads and downloads have a queue each, so that a large file delays no edit. */
+/** Records, uploads and downloads run independently, so that a large file delays no edit. */
 export interface SyncEngine {
   syncRecords: () => Promise<void>;
   uploadFiles: () => Promise<void>;
@@ -23,13 +22,31 @@ export interface SyncEngine {
   waitUntilIdle: () => Promise<void>;
 }
 
+interface SerialTask {
+  /** Starts a run after the current one. Calls share a run until it has started. */
+  requestRun: () => Promise<void>;
+  waitUntilIdle: () => Promise<void>;
+}
+
+function createSerialTask(runTask: () => Promise<void>): SerialTask {
+  let lastRun = Promise.resolve();
+  let isQueued = false;
+  return {
+    requestRun() {
+      if (isQueued) return lastRun;
+      isQueued = true;
+      lastRun = lastRun.catch(noop).then(() => {
+        isQueued = false;
+        return runTask();
+      });
+      return lastRun;
+    },
+    waitUntilIdle: () => lastRun.catch(noop),
+  };
+}
+
 export function createSyncEngine(context: SyncContext): SyncEngine {
   const { store } = context.replica;
-  const queues = {
-    records: createTaskQueue(),
-    uploads: createTaskQueue(),
-    downloads: createTaskQueue(),
-  };
 
   function reportAndRethrow(error: unknown): never {
     if (!isRequestError(error) && !(error instanceof UserFacingError))
@@ -54,13 +71,16 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     }
   }
 
+  const records = createSerialTask(() => runRecordSync().catch(reportAndRethrow));
+  const uploads = createSerialTask(() => uploadQueuedFiles(context).catch(reportAndRethrow));
+  const downloads = createSerialTask(() => cacheOwnFiles(context).catch(reportAndRethrow));
+
   return {
-    syncRecords: () => queues.records(runRecordSync).catch(reportAndRethrow),
-    uploadFiles: () => queues.uploads(() => uploadQueuedFiles(context)).catch(reportAndRethrow),
-    downloadFiles: () => queues.downloads(() => cacheOwnFiles(context)).catch(reportAndRethrow),
-    waitUntilIdle: () =>
-      Promise.all(
-        Object.values(queues).map((enqueueTask) => enqueueTask(() => Promise.resolve())),
-      ).then(noop),
+    syncRecords: records.requestRun,
+    uploadFiles: uploads.requestRun,
+    downloadFiles: downloads.requestRun,
+    async waitUntilIdle() {
+      for (const task of [records, uploads, downloads]) await task.waitUntilIdle();
+    },
   };
 }
