@@ -38,7 +38,7 @@ export async function openReplicaStorage(
   memberId: string,
 ): Promise<ReplicaStorage> {
   const storage = await openValueStorage(keyValueStore, `levelmark/${memberId}/`);
-  // The last object read or written for each key. Weak, so that unloaded content is released.
+  // The last object read or written for each key or prefix. Weak, so that unloaded content is released.
   const storedValues = new Map<string, WeakRef<object>>();
   let storedLocalWorkIds: string[] = [];
   let storedCheckpoint = checkpointSlice.getInitialState();
@@ -64,6 +64,7 @@ export async function openReplicaStorage(
   }
 
   async function writePartitions(prefix: string, partitions: Partitions): Promise<void> {
+    if (storedValues.get(prefix)?.deref() === partitions) return;
     // Media records precede the pins and plans that refer to them.
     for (const name of union([PROJECT_PARTITION_NAME], Object.keys(partitions))) {
       if (partitions[name]) await writeIfChanged(prefix + name, partitions[name]);
@@ -71,6 +72,7 @@ export async function openReplicaStorage(
     for (const key of storage.listKeys(prefix)) {
       if (!partitions[key.slice(prefix.length)]) await storage.removeValue(key);
     }
+    storedValues.set(prefix, new WeakRef(partitions));
   }
 
   async function writeLocalWorkIds(projectIds: string[]): Promise<void> {

@@ -52,6 +52,8 @@ async function exchangePage(context: SyncContext): Promise<boolean> {
 
 /** Exchanges pages until nothing is left to push or pull. */
 export async function syncRecords(context: SyncContext): Promise<void> {
+  // Also frees memory while the device is offline and no exchange succeeds.
+  await context.replica.unloadIdleContent();
   let hasMore = true;
   while (hasMore) hasMore = await exchangePage(context);
 }
