@@ -45,10 +45,21 @@ export default defineConfig(
   restrictImports('mobile', ['@levelmark/*', '!@levelmark/core']),
   restrictImports('server', ['@levelmark/*', '!@levelmark/core']),
   restrictImports('web', ['@levelmark/*', '!@levelmark/core']),
-  // A fake implements an asynchronous interface without waiting for anything.
+  // An adapter or a fake may implement an asynchronous method with synchronous calls.
   {
-    files: ['dev/src/fakes/**', 'dev/preview/**'].map((path) => `${path}/*.{ts,tsx}`),
+    files: ['dev/src/fakes/**', 'dev/preview/**', 'mobile/src/services/adapters/native'].map(
+      (path) => `${path}/*.{ts,tsx}`,
+    ),
     rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // React Navigation takes the route types through a global namespace.
+  {
+    files: ['mobile/src/navigation/types.ts'],
+    rules: {
+      '@typescript-eslint/no-namespace': 'off',
+      '@typescript-eslint/no-empty-object-type': 'off',
+    },
   },
   {
     files: [...TEST_FILES, '**/*.{js,cjs}'],

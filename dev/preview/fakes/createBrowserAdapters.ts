@@ -1,0 +1,38 @@
+import { createFakeHardware } from '@levelmark/dev/fakes/hardware';
+import { createFakeMonitor } from '@levelmark/dev/fakes/monitor';
+import type { Adapters } from '@levelmark/mobile/services/adapters/types';
+
+import { browserFileSystem } from './fileSystem';
+import { browserImageProcessor } from './imageProcessor';
+import { BrowserDatePicker, browserDocumentPicker, browserImagePicker } from './pickers';
+import { createBrowserPrinter } from './printer';
+import { browserSharing } from './sharing';
+import { createBrowserStore } from './storage';
+
+/** `parameters` may hold `camera=denied`, `location=denied` and `scanner=supported`. */
+export function createBrowserAdapters(apiUrl: string, parameters: URLSearchParams): Adapters {
+  const networkMonitor = createFakeMonitor();
+  window.addEventListener('online', () => networkMonitor.setState(true));
+  window.addEventListener('offline', () => networkMonitor.setState(false));
+  const foregroundMonitor = createFakeMonitor();
+  document.addEventListener('visibilitychange', () => foregroundMonitor.setState(!document.hidden));
+
+  return {
+    ...createFakeHardware({
+      isCameraDenied: parameters.has('camera', 'denied'),
+      isLocationDenied: parameters.has('location', 'denied'),
+    }),
+    networkMonitor,
+    foregroundMonitor,
+    keyValueStore: createBrowserStore('levelmark-storage'),
+    secureStore: createBrowserStore('levelmark-secrets'),
+    fileSystem: browserFileSystem,
+    imageProcessor: browserImageProcessor,
+    imagePicker: browserImagePicker,
+    documentPicker: browserDocumentPicker,
+    DatePicker: BrowserDatePicker,
+    printer: createBrowserPrinter(apiUrl),
+    sharing: browserSharing,
+    crashReporter: { setUserId: () => undefined, recordError: (error) => console.warn(error) },
+  };
+}

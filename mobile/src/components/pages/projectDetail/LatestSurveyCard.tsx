@@ -1,0 +1,77 @@
+import {
+  formatElevation,
+  formatMagnitude,
+  formatSurveyContents,
+  summarizeSurvey,
+  type SurveyContent,
+} from '@levelmark/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { useUnits } from '../../../services/hooks';
+import { SurveyThumbnail } from '../../canvas/SurveyThumbnail';
+import { AppText } from '../../common/AppText';
+import { Card } from '../../common/Card';
+import { Figure } from '../../common/Figure';
+import { Icon } from '../../common/Icon';
+import { SurveyStatusChip } from './SurveyStatusChip';
+
+const THUMBNAIL_SIZE = { widthPx: 184, heightPx: 196 };
+
+interface LatestSurveyCardProps {
+  title: string;
+  content: SurveyContent;
+  onPress: () => void;
+}
+
+export function LatestSurveyCard({ title, content, onPress }: LatestSurveyCardProps): ReactElement {
+  const units = useUnits();
+  const summary = summarizeSurvey(content, units);
+  const { range } = summary;
+  return (
+    <Card accessibilityLabel={`Open survey, ${title}`} onPress={onPress}>
+      <View style={styles.row}>
+        <View style={styles.heading}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption">{formatSurveyContents(summary)}</AppText>
+        </View>
+        <SurveyStatusChip status={content.survey.status} />
+      </View>
+      {content.plan.outline.length === 0 ? (
+        <View style={styles.start}>
+          <Icon name="vector-polygon" size={40} color={COLORS.brand} />
+          <AppText variant="bodyStrong" color={COLORS.brand}>
+            Start with the outline
+          </AppText>
+          <AppText variant="secondary">Tap to draw the house</AppText>
+        </View>
+      ) : (
+        <View style={[styles.row, styles.results]}>
+          <SurveyThumbnail content={content} size={THUMBNAIL_SIZE} />
+          {range && (
+            <View style={styles.figures}>
+              <Figure label="High" value={formatElevation(range.high.valueMm, units)} />
+              <Figure label="Low" value={formatElevation(range.low.valueMm, units)} />
+              <Figure label="Difference" value={formatMagnitude(range.differenceMm, units)} />
+            </View>
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  heading: { flex: 1 },
+  results: { flexWrap: 'wrap', justifyContent: 'space-around' },
+  figures: { gap: SPACING.lg },
+  start: {
+    padding: SPACING.xxl,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADII.tile,
+    backgroundColor: COLORS.brandTint,
+  },
+});

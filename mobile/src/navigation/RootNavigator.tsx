@@ -1,0 +1,50 @@
+import { PortalProvider } from '@gorhom/portal';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
+import { ProjectFormScreen } from '../screens/ProjectFormScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SurveyScreen } from '../screens/SurveyScreen';
+import { SyncScreen } from '../screens/SyncScreen';
+import { ConflictsScreen } from '../screens/ConflictsScreen';
+import { RecentlyDeletedScreen } from '../screens/RecentlyDeletedScreen';
+import { NAVIGATION_THEME } from './navigationTheme';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+// The back swipe of iOS would take over a drag on a canvas.
+const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false };
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        // Each screen hosts its own sheets, so that a screen opened from a sheet covers it.
+        screenLayout={({ children }) => <PortalProvider>{children}</PortalProvider>}
+      >
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+            <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+            <Stack.Screen name="Sync" component={SyncScreen} />
+            <Stack.Screen name="Conflicts" component={ConflictsScreen} />
+            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+            <Stack.Screen name="Survey" component={SurveyScreen} options={CANVAS_SCREEN_OPTIONS} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '../components/common/Icon';
+import { COLORS, FONTS, SPACING } from '../constants/theme';
+import { LibraryScreen } from '../screens/LibraryScreen';
+import { ProjectsScreen } from '../screens/ProjectsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import type { TabParamList } from './types';
+
+const TAB_BAR_HEIGHT = 60;
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function createIconOptions(icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused, color }) => <Icon name={focused ? focusedIcon : icon} color={color} />,
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: COLORS.brand,
+        tabBarInactiveTintColor: COLORS.secondaryText,
+        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingTop: SPACING.xs,
+          elevation: 0,
+        },
+      }}
+    >
+      <Tabs.Screen
+        name="Projects"
+        component={ProjectsScreen}
+        options={createIconOptions('home-city-outline', 'home-city')}
+      />
+      <Tabs.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={createIconOptions('shape-outline', 'shape')}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createIconOptions('cog-outline', 'cog')}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { RecentlyDeletedPage } from '../components/pages/sync/RecentlyDeletedPage';
+
+export function RecentlyDeletedScreen(): ReactElement {
+  return <RecentlyDeletedPage />;
+}

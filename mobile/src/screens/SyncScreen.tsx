@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { SyncPage } from '../components/pages/sync/SyncPage';
+
+export function SyncScreen(): ReactElement {
+  return <SyncPage />;
+}
