@@ -1,7 +1,9 @@
+import { createFakeDepthScanner } from '@levelmark/dev/fakes/depthScanner';
 import { createFakeHardware } from '@levelmark/dev/fakes/hardware';
 import { createFakeMonitor } from '@levelmark/dev/fakes/monitor';
 import type { Adapters } from '@levelmark/mobile/services/adapters/types';
 
+import { BrowserCaptureView } from './BrowserCaptureView';
 import { browserFileSystem } from './fileSystem';
 import { browserImageProcessor } from './imageProcessor';
 import { BrowserDatePicker, browserDocumentPicker, browserImagePicker } from './pickers';
@@ -21,6 +23,9 @@ export function createBrowserAdapters(apiUrl: string, parameters: URLSearchParam
     ...createFakeHardware({
       isCameraDenied: parameters.has('camera', 'denied'),
       isLocationDenied: parameters.has('location', 'denied'),
+    }),
+    ...(parameters.has('scanner', 'supported') && {
+      depthScanner: createFakeDepthScanner(BrowserCaptureView),
     }),
     networkMonitor,
     foregroundMonitor,

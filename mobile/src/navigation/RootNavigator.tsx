@@ -7,10 +7,14 @@ import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { ScanScreen } from '../screens/ScanScreen';
+import { SiteConditionsScreen } from '../screens/SiteConditionsScreen';
 import { SurveyScreen } from '../screens/SurveyScreen';
 import { SyncScreen } from '../screens/SyncScreen';
 import { ConflictsScreen } from '../screens/ConflictsScreen';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeletedScreen';
+import { UnderlayScreen } from '../screens/UnderlayScreen';
+import { useAdapters } from '../services/adapters/AdaptersContext';
 import { NAVIGATION_THEME } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -21,6 +25,7 @@ const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false };
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
+  const { depthScanner } = useAdapters();
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator
@@ -37,6 +42,15 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
             <Stack.Screen name="Conflicts" component={ConflictsScreen} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
             <Stack.Screen name="Survey" component={SurveyScreen} options={CANVAS_SCREEN_OPTIONS} />
+            <Stack.Screen name="SiteConditions" component={SiteConditionsScreen} />
+            <Stack.Screen
+              name="Underlay"
+              component={UnderlayScreen}
+              options={CANVAS_SCREEN_OPTIONS}
+            />
+            {depthScanner.isSupported() && (
+              <Stack.Screen name="Scan" component={ScanScreen} options={CANVAS_SCREEN_OPTIONS} />
+            )}
           </>
         ) : (
           <>

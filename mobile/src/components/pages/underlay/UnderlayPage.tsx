@@ -1,0 +1,68 @@
+import {
+  attachUnderlay,
+  hasSeriesReadings,
+  type Media,
+  type ProjectContent,
+  removeUnderlay,
+  type SurveyContent,
+} from '@levelmark/core';
+import { type ReactElement, useState } from 'react';
+
+import { useSurveyEditor } from '../workspace/useSurveyEditor';
+import { ImportStep } from './ImportStep';
+import { SourceSheet } from './SourceSheet';
+import { UnderlayEditor } from './UnderlayEditor';
+import { UnderlayImageLoader } from './UnderlayImageLoader';
+import { useUnderlayImport } from './useUnderlayImport';
+
+interface UnderlayPageProps {
+  content: SurveyContent;
+  projectContent: ProjectContent;
+}
+
+export function UnderlayPage({ content, projectContent }: UnderlayPageProps): ReactElement {
+  const { plan, survey } = content;
+  const { underlay } = plan;
+  const { saveEdit } = useSurveyEditor(content);
+  const [isSheetOpen, setIsSheetOpen] = useState(!underlay);
+  const openSheet = (): void => setIsSheetOpen(true);
+
+  const saveUnderlay = (media: Media): void => {
+    const { id: mediaId, widthPx, heightPx } = media;
+    if (!widthPx || !heightPx) throw new Error(`Media ${mediaId} must have widthPx and heightPx`);
+    saveEdit([media, attachUnderlay(plan, { mediaId, widthPx, heightPx })]);
+  };
+  const underlayImport = useUnderlayImport(survey.projectId, saveUnderlay);
+
+  return (
+    <>
+      {underlay && underlayImport.state.status === 'idle' ? (
+        <UnderlayImageLoader
+          media={projectContent.media.find(({ id }) => id === underlay.mediaId)}
+          onChooseSource={openSheet}
+        >
+          {(imageUri) => (
+            <UnderlayEditor
+              // A new image or scale starts from a fitted viewport.
+              key={`${underlay.mediaId} ${underlay.scaleMPerPx}`}
+              content={content}
+              savedUnderlay={underlay}
+              imageUri={imageUri}
+              isDrawingLocked={hasSeriesReadings(projectContent.surveys, survey)}
+              onChooseSource={openSheet}
+            />
+          )}
+        </UnderlayImageLoader>
+      ) : (
+        <ImportStep underlayImport={underlayImport} onChooseSource={openSheet} />
+      )}
+      {isSheetOpen && (
+        <SourceSheet
+          onSelect={underlayImport.importFromSource}
+          onRemove={underlay && (() => saveEdit([removeUnderlay(plan)]))}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
