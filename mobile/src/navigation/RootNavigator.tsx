@@ -9,6 +9,7 @@ import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SiteConditionsScreen } from '../screens/SiteConditionsScreen';
+import { SurveyDetailsScreen } from '../screens/SurveyDetailsScreen';
 import { SurveyScreen } from '../screens/SurveyScreen';
 import { SyncScreen } from '../screens/SyncScreen';
 import { ConflictsScreen } from '../screens/ConflictsScreen';
@@ -41,6 +42,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
             <Stack.Screen name="Sync" component={SyncScreen} />
             <Stack.Screen name="Conflicts" component={ConflictsScreen} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+            <Stack.Screen name="SurveyDetails" component={SurveyDetailsScreen} />
             <Stack.Screen name="Survey" component={SurveyScreen} options={CANVAS_SCREEN_OPTIONS} />
             <Stack.Screen name="SiteConditions" component={SiteConditionsScreen} />
             <Stack.Screen

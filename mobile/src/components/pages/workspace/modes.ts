@@ -1,14 +1,16 @@
 import type { ComponentType } from 'react';
 
 import type { WorkspaceMode } from '../../../navigation/types';
+import { ElevationsMode } from '../elevations/ElevationsMode';
+import { WallsMode } from '../walls/WallsMode';
 import { NoOutlineMode } from './NoOutlineMode';
 
 export const MODE_COMPONENTS: Record<WorkspaceMode, ComponentType> = {
   plan: NoOutlineMode,
 
-  elevations: NoOutlineMode,
+  elevations: ElevationsMode,
 
   topo: NoOutlineMode,
 
-  walls: NoOutlineMode,
+  walls: WallsMode,
 };

@@ -1,0 +1,58 @@
+import { formatNodeLocation } from '@levelmark/core';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+import { Notice } from '../../common/Notice';
+import { useWorkspace } from '../workspace/useWorkspace';
+import { ReferenceNoteSheet } from './ReferenceNoteSheet';
+import type { NodeSelection } from './useNodeSelection';
+
+/** The first step of a survey: choosing the node whose elevation is 0. */
+export function ReferencePlacementPanel({ selection }: { selection: NodeSelection }): ReactElement {
+  const { content, saveEdit, setMode } = useWorkspace();
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
+  const { selectedNode } = selection;
+
+  const saveReference = (referenceNote: string): void => {
+    const referenceNodeId = selectedNode?.nodeId;
+    setIsNoteOpen(false);
+    if (saveEdit([{ ...content.survey, referenceNodeId, referenceNote }]))
+      selection.startRoute(referenceNodeId);
+  };
+
+  return (
+    <>
+      <View>
+        <AppText role="heading" variant="title">
+          {selectedNode ? formatNodeLocation(selectedNode) : 'Choose the reference point'}
+        </AppText>
+        <AppText variant="secondary">
+          The reference counts as 0, and every reading is measured from it. Pick a hard floor you
+          can find again.
+        </AppText>
+      </View>
+      {!content.plan.isScaled && (
+        <Notice
+          tone="warning"
+          message="This plan is unscaled, and its scale can’t be set once it has readings."
+          action={{ label: 'Open plan', onPress: () => setMode('plan') }}
+        />
+      )}
+      <Button
+        label="Set reference here"
+        icon="target"
+        isDisabled={!selectedNode}
+        onPress={() => setIsNoteOpen(true)}
+      />
+      {isNoteOpen && (
+        <ReferenceNoteSheet
+          initialNote={content.survey.referenceNote}
+          submitLabel="Start readings"
+          onSubmit={saveReference}
+        />
+      )}
+    </>
+  );
+}

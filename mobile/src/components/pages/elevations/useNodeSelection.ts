@@ -1,0 +1,136 @@
+import {
+  buildElevationGrid,
+  convertToScreen,
+  type ElevationGrid,
+  findGridNode,
+  findNextNode,
+  getPlanBounds,
+  isPointInBounds,
+  listEarlierSurveys,
+  type PlanNode,
+  type Point,
+  type SurveyNode,
+  type Viewport,
+} from '@levelmark/core';
+import { useMemo, useState } from 'react';
+
+import { useWorkspace } from '../workspace/useWorkspace';
+
+/** At this zoom every reading keeps its label, and every node is a full touch target. */
+const MIN_NODE_PITCH_PX = 48;
+/** Keeps the selected node clear of the canvas's edges, its hint and its buttons. */
+const FOLLOW_INSETS_PX = { side: 36, top: 52, bottom: 76 };
+
+interface SelectionState {
+  nodeId?: string;
+  /** The node that was recorded last, unless the user has tapped another since. */
+  previousNodeId?: string;
+  skippedNodeIds: readonly string[];
+}
+
+export interface NodeSelection {
+  grid: ElevationGrid;
+  selectedNode: SurveyNode | undefined;
+  previousNode: SurveyNode | undefined;
+  selectNode: (node: PlanNode) => void;
+  /** Selects a node that is not on the grid. It is kept once it has a reading. */
+  addNode: (node: PlanNode) => void;
+  /** Selects the next unmeasured node of the route, or none at its end. */
+  selectNextNode: (outcome: 'recorded' | 'skipped') => void;
+  /** Selects the first unmeasured node of the route that starts at `referenceNodeId`. */
+  startRoute: (referenceNodeId: string | undefined) => void;
+  clearSelection: () => void;
+}
+
+function isClearOfEdges(point: Point, viewport: Viewport): boolean {
+  const { side, top, bottom } = FOLLOW_INSETS_PX;
+  return isPointInBounds(convertToScreen(point, viewport), {
+    minX: side,
+    minY: top,
+    maxX: viewport.widthPx - side,
+    maxY: viewport.heightPx - bottom,
+  });
+}
+
+/** Tracks the node that is being measured, and keeps it in view. */
+export function useNodeSelection(): NodeSelection {
+  const { content, projectContent, canvas } = useWorkspace();
+  const [state, setState] = useState<SelectionState>({ skippedNodeIds: [] });
+  const [addedNode, setAddedNode] = useState<PlanNode>();
+
+  const earlierContent = listEarlierSurveys(projectContent.surveys, content.survey)
+    .filter(({ readings }) => readings.length > 0)
+    .at(-1);
+  const pendingNode = addedNode?.nodeId === state.nodeId ? addedNode : undefined;
+  const grid = useMemo(
+    () => buildElevationGrid(content, earlierContent, pendingNode && [pendingNode]),
+    [content, earlierContent, pendingNode],
+  );
+  const selectedNode = findGridNode(grid, state.nodeId);
+
+  const clearSelection = (): void => {
+    setState({ skippedNodeIds: [] });
+    canvas.fitBounds(getPlanBounds(content));
+  };
+
+  const centerNode = (node: Point): void =>
+    canvas.centerOn(
+      node,
+      Math.max(canvas.viewport.pxPerM, MIN_NODE_PITCH_PX / content.survey.gridSpacingM),
+    );
+
+  const followNode = (node: Point): void => {
+    // Without a selection the keypad is about to open, which shrinks the canvas.
+    if (!selectedNode || !isClearOfEdges(node, canvas.viewport)) centerNode(node);
+  };
+
+  const selectNode = (node: PlanNode): void => {
+    setState({ nodeId: node.nodeId, skippedNodeIds: state.skippedNodeIds });
+    if (content.survey.referenceNodeId !== undefined) followNode(node);
+  };
+
+  const addNode = (node: PlanNode): void => {
+    setAddedNode(node);
+    selectNode(node);
+  };
+
+  const selectNextNode = (outcome: 'recorded' | 'skipped'): void => {
+    if (!selectedNode) return;
+    const nextNode = findNextNode(
+      grid.route,
+      selectedNode,
+      new Set([...grid.elevationsByNodeId.keys(), ...state.skippedNodeIds]),
+    );
+    if (!nextNode) {
+      clearSelection();
+      return;
+    }
+    const changes =
+      outcome === 'recorded'
+        ? { previousNodeId: selectedNode.nodeId }
+        : { skippedNodeIds: [...state.skippedNodeIds, selectedNode.nodeId] };
+    setState({ ...state, ...changes, nodeId: nextNode.nodeId });
+    followNode(nextNode);
+  };
+
+  const startRoute = (referenceNodeId: string | undefined): void => {
+    const { route, elevationsByNodeId } = buildElevationGrid(
+      { ...content, survey: { ...content.survey, referenceNodeId } },
+      earlierContent,
+    );
+    const firstNode = findNextNode(route, undefined, new Set(elevationsByNodeId.keys()));
+    setState({ nodeId: firstNode?.nodeId, skippedNodeIds: [] });
+    if (firstNode) centerNode(firstNode);
+  };
+
+  return {
+    grid,
+    selectedNode,
+    previousNode: findGridNode(grid, state.previousNodeId),
+    selectNode,
+    addNode,
+    selectNextNode,
+    startRoute,
+    clearSelection,
+  };
+}

@@ -1,0 +1,78 @@
+import { formatElevationValue, getElevationUnit, type StationRow } from '@levelmark/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SIZES, SPACING } from '../../../constants/theme';
+import { useUnits } from '../../../services/hooks';
+import { AppText } from '../../common/AppText';
+import { Card } from '../../common/Card';
+
+interface StationTableProps {
+  rows: readonly StationRow[];
+  hasEarlierProfile: boolean;
+}
+
+export function StationTable({ rows, hasEarlierProfile }: StationTableProps): ReactElement {
+  const units = useUnits();
+  const formatValue = (valueMm: number | undefined): string =>
+    valueMm === undefined ? '–' : formatElevationValue(valueMm, units);
+  const describeRow = ({ label, valueMm, earlierMm, changeMm }: StationRow): string => {
+    const comparison =
+      earlierMm === undefined
+        ? ''
+        : `, earlier ${formatValue(earlierMm)}, change ${formatValue(changeMm)}`;
+    return `Station ${label}: ${formatValue(valueMm)}${comparison}`;
+  };
+
+  return (
+    <Card style={styles.table}>
+      <View style={styles.row}>
+        <AppText variant="caption" style={styles.station}>
+          Station
+        </AppText>
+        {(hasEarlierProfile
+          ? ['Earlier', 'Now', 'Change']
+          : [`Reading (${getElevationUnit(units)})`]
+        ).map((heading) => (
+          <AppText key={heading} variant="caption" style={styles.value}>
+            {heading}
+          </AppText>
+        ))}
+      </View>
+      {rows.map((row) => (
+        <View
+          key={row.distM}
+          accessible
+          role="group"
+          aria-label={describeRow(row)}
+          style={[styles.row, styles.divided]}
+        >
+          <AppText variant="secondary" color={COLORS.text} style={styles.station}>
+            {row.label}
+          </AppText>
+          {hasEarlierProfile && (
+            <AppText variant="secondary" color={COLORS.text} style={styles.value}>
+              {formatValue(row.earlierMm)}
+            </AppText>
+          )}
+          <AppText variant="label" style={styles.value}>
+            {formatValue(row.valueMm)}
+          </AppText>
+          {hasEarlierProfile && (
+            <AppText variant="secondary" color={COLORS.text} style={styles.value}>
+              {formatValue(row.changeMm)}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { paddingVertical: SPACING.xs, gap: 0 },
+  row: { minHeight: SIZES.touchTarget - SPACING.xs, flexDirection: 'row', alignItems: 'center' },
+  divided: { borderTopWidth: 1, borderTopColor: COLORS.divider },
+  station: { flex: 1.2 },
+  value: { flex: 1, textAlign: 'right' },
+});

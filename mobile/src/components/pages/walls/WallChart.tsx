@@ -1,0 +1,29 @@
+import {
+  buildWallChartScene,
+  formatWallProfileTitle,
+  type WallProfileHistory,
+} from '@levelmark/core';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { useUnits } from '../../../services/hooks';
+import { SceneView } from '../../canvas/SceneView';
+
+const HEIGHTS_PX = { level: 200, plumb: 260 };
+
+export function WallChart({ history }: { history: WallProfileHistory }): ReactElement {
+  const units = useUnits();
+  const [widthPx, setWidthPx] = useState(0);
+  const size = { widthPx, heightPx: HEIGHTS_PX[history.profile.profileType] };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Chart of ${formatWallProfileTitle(history, units)}`}
+      style={{ height: size.heightPx }}
+      onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)}
+    >
+      {widthPx > 0 && <SceneView scene={buildWallChartScene(history, size, units)} size={size} />}
+    </View>
+  );
+}
