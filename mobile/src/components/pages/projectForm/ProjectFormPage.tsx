@@ -22,6 +22,7 @@ import { Card } from '../../common/Card';
 import { EMAIL_INPUT_PROPS, FormTextField } from '../../common/FormTextField';
 import { SelectField } from '../../common/SelectField';
 import { Screen } from '../../layout/Screen';
+import { LocationField } from '../location/LocationField';
 import { DiscardGuard } from './DiscardGuard';
 
 export function ProjectFormPage({
@@ -95,6 +96,16 @@ export function ProjectFormPage({
           label="Address"
           autoCapitalize="words"
           autoCorrect={false}
+        />
+        <Controller
+          control={control}
+          name="coordinates"
+          render={({ field }) => (
+            <LocationField
+              value={field.value ?? undefined}
+              onChange={(coordinates) => field.onChange(coordinates ?? null)}
+            />
+          )}
         />
       </Card>
       <Card>
