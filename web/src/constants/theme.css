@@ -20,6 +20,11 @@ body {
   }
 }
 
+.mantine-NativeSelect-input {
+  padding-right: 1.75rem;
+  text-overflow: ellipsis;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 4px;
   font-weight: 500;

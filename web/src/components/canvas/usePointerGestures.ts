@@ -55,6 +55,8 @@ export function usePointerGestures(
 
   function onPointerDown(event: PointerEvent): void {
     if (!event.isPrimary) return;
+    // A field saves on blur, which a touch would otherwise cause only after the selection changes.
+    if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
     event.currentTarget.setPointerCapture(event.pointerId);
     gestureRef.current = {
       mode: event.button === PRIMARY_BUTTON ? 'press' : 'pan',

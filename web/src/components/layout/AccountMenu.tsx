@@ -1,5 +1,5 @@
 import { ROLE_LABELS } from '@levelmark/core';
-import { Avatar, Box, Group, Menu, Text, UnstyledButton } from '@mantine/core';
+import { Avatar, Box, Group, Menu, Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import { mdiChevronDown, mdiLockOutline, mdiLogout } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
@@ -33,7 +33,8 @@ export function AccountMenu(): ReactElement {
   return (
     <Menu width={260} withInitialFocusPlaceholder={false}>
       <Menu.Target>
-        <UnstyledButton aria-label={`Account of ${member.name}`} p={4} bdrs="md">
+        <UnstyledButton p={4} bdrs="md">
+          <VisuallyHidden>Account of</VisuallyHidden>
           <Group gap="xs" wrap="nowrap">
             <Box ta="right" maw={260} visibleFrom="sm">
               <Text size="sm" fw={500} truncate>

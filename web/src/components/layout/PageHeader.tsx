@@ -19,7 +19,7 @@ export function PageHeader({ title, subtitle, children }: PageHeaderProps): Reac
           {subtitle}
         </Text>
       </div>
-      {children && <Group gap="sm">{children}</Group>}
+      {children && <Group gap="xs">{children}</Group>}
     </Group>
   );
 }

@@ -92,7 +92,7 @@ export function ProjectPage(): ReactElement {
         {content && (
           <NativeSelect
             aria-label="Survey"
-            w={210}
+            w={{ base: 216, sm: 240 }}
             data={surveyOptions}
             value={content.survey.id}
             onChange={(event) => setSearchParams({ survey: event.currentTarget.value })}

@@ -9,7 +9,7 @@ import { useProjectTableQuery } from './useProjectTableQuery';
 
 const SEARCH_DELAY_MS = 200;
 const SORT_OPTIONS = [
-  { value: 'lastChange', label: 'Recently changed' },
+  { value: 'lastChange', label: 'Latest change' },
   { value: 'lastSurvey', label: 'Latest survey' },
   { value: 'clientName', label: 'Client, A to Z' },
 ];

@@ -1,6 +1,6 @@
-import { PLAN_TOOL_LABELS } from '@levelmark/core';
+import { PLAN_TOOL_LABELS, type PlanEditorEvent } from '@levelmark/core';
 import { Button, Divider, Group, Stack, Switch, Tooltip } from '@mantine/core';
-import { useHotkeys } from '@mantine/hooks';
+import { type HotkeyItem, useHotkeys } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../components/common/Icon';
 import { UndoButtons } from '../../../components/layout/UndoButtons';
@@ -10,14 +10,22 @@ import type { PlanEditor } from './usePlanEditor';
 export function PlanToolbar({ editor }: { editor: PlanEditor }): ReactElement {
   const { state, sendEvent } = editor;
 
-  useHotkeys([
-    ...TOOLS.map(({ tool, hotkey }): [string, () => void] => [
+  function bindHotkey(hotkey: string, editorEvent: PlanEditorEvent): HotkeyItem {
+    return [
       hotkey,
-      () => sendEvent({ type: 'selectTool', tool }),
-    ]),
-    ['Escape', () => sendEvent({ type: 'selectTool', tool: 'select' })],
-    ['Delete', () => sendEvent({ type: 'deleteSelection' })],
-    ['Backspace', () => sendEvent({ type: 'deleteSelection' })],
+      ({ target }) => {
+        const isInOverlay =
+          target instanceof Element && target.closest('[role=dialog], [role=menu]');
+        if (!isInOverlay) sendEvent(editorEvent);
+      },
+    ];
+  }
+
+  useHotkeys([
+    ...TOOLS.map(({ tool, hotkey }) => bindHotkey(hotkey, { type: 'selectTool', tool })),
+    bindHotkey('Escape', { type: 'selectTool', tool: 'select' }),
+    bindHotkey('Delete', { type: 'deleteSelection' }),
+    bindHotkey('Backspace', { type: 'deleteSelection' }),
   ]);
   useHotkeys(
     state.draftPoints.length > 1 ? [['Enter', () => sendEvent({ type: 'closeDraft' })]] : [],
@@ -31,7 +39,7 @@ export function PlanToolbar({ editor }: { editor: PlanEditor }): ReactElement {
           <Tooltip key={tool} label={`Press ${hotkey}`}>
             <Button
               h={52}
-              w={66}
+              w={{ base: 56, sm: 66 }}
               px={0}
               radius="md"
               fz="xs"

@@ -14,6 +14,7 @@ import {
 import {
   Button,
   Card,
+  Center,
   Checkbox,
   Divider,
   Group,
@@ -23,7 +24,7 @@ import {
   Textarea,
   Title,
 } from '@mantine/core';
-import { mdiFileDocumentOutline } from '@mdi/js';
+import { mdiFileDocumentOutline, mdiShieldCheckOutline } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
 import { ErrorAlert } from '../../../components/common/ErrorAlert';
 import { Icon } from '../../../components/common/Icon';
@@ -84,13 +85,22 @@ export function ReportBuilder({
         {listReportSectionOptions(projectContent, choices).map(
           ({ section, label, isIncluded, isRequired, unavailableReason }) => (
             <Group key={section} justify="space-between" gap={4}>
-              <Switch
-                label={label}
-                withThumbIndicator={false}
-                checked={isIncluded}
-                disabled={isRequired || unavailableReason !== undefined}
-                onChange={() => setChoices(toggleReportSection(choices, section))}
-              />
+              {isRequired ? (
+                <Group gap="sm">
+                  <Center w={38} c="brand">
+                    <Icon path={mdiShieldCheckOutline} />
+                  </Center>
+                  <Text size="sm">{label}</Text>
+                </Group>
+              ) : (
+                <Switch
+                  label={label}
+                  withThumbIndicator={false}
+                  checked={isIncluded}
+                  disabled={unavailableReason !== undefined}
+                  onChange={() => setChoices(toggleReportSection(choices, section))}
+                />
+              )}
               <Text size="xs" c="dimmed">
                 {isRequired ? 'Always included' : unavailableReason}
               </Text>

@@ -34,7 +34,7 @@ export function ShareLink({
     <Stack gap={4}>
       <CopyField label="Share link" url={link.url} />
       <Group gap={0}>
-        <Text size="sm" c="dimmed" flex="1 1 200px">
+        <Text size="sm" c="dimmed" flex="1 1 300px">
           Anyone with the link can open it until {formatTimestamp(shareExpiresAt)}.
         </Text>
         <Button

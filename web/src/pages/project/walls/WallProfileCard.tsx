@@ -11,7 +11,7 @@ import {
   type Vertex,
   type WallProfileHistory,
 } from '@levelmark/core';
-import { Box, Card, Group, Stack, Text, Title } from '@mantine/core';
+import { Box, Card, Flex, Group, Stack, Text, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { FluidScene } from '../../../components/canvas/FluidScene';
 import { SceneImage } from '../../../components/canvas/SceneImage';
@@ -46,43 +46,47 @@ export function WallProfileCard({ history, outline }: WallProfileCardProps): Rea
 
   return (
     <Card>
-      <Stack>
-        <Group wrap="nowrap">
-          <Box bg={PALETTE.background} bdrs="md">
-            <SceneImage
-              label={`Position of ${title}`}
-              size={LOCATION_SIZE}
-              scene={buildWallLocationScene(outline, history.profile, LOCATION_SIZE)}
-            />
-          </Box>
-          <div>
-            <Title order={2}>{title}</Title>
-            <Text size="sm" c="dimmed">
-              {describePositiveDirection(history.profile.profileType)}
-            </Text>
-          </div>
-        </Group>
-        {history.referenceWarning && <Notice tone="warning" message={history.referenceWarning} />}
-        <FigureRow
-          figures={[
-            { label: 'Largest reading', value: formatValue(largestReadingMm) },
-            { label: 'Largest change', value: formatValue(largestChangeMm) },
-            { label: 'Stations', value: String(rows.length) },
-          ]}
-        />
-        <FluidScene
-          label={`Chart of ${title}`}
-          heightPx={260}
-          buildScene={(size) => buildWallChartScene(history, size, units)}
-        />
-        <DataTable
-          isCompact
-          label={`Stations of ${title}`}
-          columns={columns}
-          rows={rows}
-          getRowKey={({ distM }) => distM}
-        />
-      </Stack>
+      <Flex direction={{ base: 'column', md: 'row' }} gap="xl">
+        <Stack flex={1}>
+          <Group wrap="nowrap">
+            <Box bg={PALETTE.background} bdrs="md">
+              <SceneImage
+                label={`Position of ${title}`}
+                size={LOCATION_SIZE}
+                scene={buildWallLocationScene(outline, history.profile, LOCATION_SIZE)}
+              />
+            </Box>
+            <div>
+              <Title order={2}>{title}</Title>
+              <Text size="sm" c="dimmed">
+                {describePositiveDirection(history.profile.profileType)}
+              </Text>
+            </div>
+          </Group>
+          {history.referenceWarning && <Notice tone="warning" message={history.referenceWarning} />}
+          <FigureRow
+            figures={[
+              { label: 'Largest reading', value: formatValue(largestReadingMm) },
+              { label: 'Largest change', value: formatValue(largestChangeMm) },
+              { label: 'Stations', value: String(rows.length) },
+            ]}
+          />
+          <FluidScene
+            label={`Chart of ${title}`}
+            heightPx={300}
+            buildScene={(size) => buildWallChartScene(history, size, units)}
+          />
+        </Stack>
+        <Box w={{ md: 400 }}>
+          <DataTable
+            isCompact
+            label={`Stations of ${title}`}
+            columns={columns}
+            rows={rows}
+            getRowKey={({ distM }) => distM}
+          />
+        </Box>
+      </Flex>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { listWallProfileHistories } from '@levelmark/core';
-import { Card, SimpleGrid } from '@mantine/core';
+import { Card, Stack } from '@mantine/core';
 import { mdiChartLine } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -22,7 +22,7 @@ export function WallsTab(): ReactElement {
     );
 
   return (
-    <SimpleGrid cols={{ base: 1, md: 2 }} spacing="sm">
+    <Stack gap="sm">
       {histories.map((history) => (
         <WallProfileCard
           key={history.profile.id}
@@ -30,6 +30,6 @@ export function WallsTab(): ReactElement {
           outline={content.plan.outline}
         />
       ))}
-    </SimpleGrid>
+    </Stack>
   );
 }
