@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
+import { ReportScreen } from '../screens/ReportScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SiteConditionsScreen } from '../screens/SiteConditionsScreen';
@@ -39,6 +40,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
             <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen name="Sync" component={SyncScreen} />
             <Stack.Screen name="Conflicts" component={ConflictsScreen} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

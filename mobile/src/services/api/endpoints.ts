@@ -3,6 +3,8 @@ import {
   type Coordinates,
   type RenderUnderlayResponse,
   renderUnderlayResponseSchema,
+  type ShareResponse,
+  shareResponseSchema,
   type SignInRequest,
   type SignInResponse,
   signInResponseSchema,
@@ -66,6 +68,21 @@ export async function postMedia(
     timeout: FILE_TIMEOUT_MS,
   });
   return parseResponse(uploadMediaResponseSchema, response).remoteUrl;
+}
+
+/** Returns the report's live link, or else a new one. */
+export async function postShareLink(
+  httpClient: AxiosInstance,
+  reportId: string,
+): Promise<ShareResponse> {
+  return parseResponse(
+    shareResponseSchema,
+    await httpClient.post(`/reports/${reportId}/share`, {}),
+  );
+}
+
+export async function deleteShareLink(httpClient: AxiosInstance, reportId: string): Promise<void> {
+  await httpClient.delete(`/reports/${reportId}/share`);
 }
 
 export async function downloadFile(
