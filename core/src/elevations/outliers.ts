@@ -1,4 +1,4 @@
-import { median, sortBy } from 'es-toolkit';
+import { median } from 'es-toolkit';
 
 import { getDistance } from '../geometry/point';
 import type { NodeElevation } from './computeElevations';
@@ -33,7 +33,9 @@ export function findOutlierNodeIds(
       (other) => other !== elevation && other.isExcluded === elevation.isExcluded,
     );
     if (neighbors.length < MIN_NEIGHBOR_COUNT) return false;
-    const nearestValuesMm = sortBy(neighbors, [(other) => getDistance(other, elevation)])
+    const nearestValuesMm = neighbors
+      .map((other) => ({ valueMm: other.valueMm, distanceM: getDistance(other, elevation) }))
+      .sort((first, second) => first.distanceM - second.distanceM)
       .slice(0, MAX_NEIGHBOR_COUNT)
       .map(({ valueMm }) => valueMm);
     return isFarFromNeighbors(elevation.valueMm, nearestValuesMm, toleranceMm);

@@ -1,8 +1,8 @@
 import { compact, uniqBy } from 'es-toolkit';
 
-import { getBounds } from '../geometry/bounds';
+import { expandBounds, getBounds, isPointInBounds } from '../geometry/bounds';
 import { formatIndexAsLetters } from '../geometry/walls';
-import { findRoomAt } from '../plan';
+import { filterItemsByKind, findRoomAt } from '../plan/drawing';
 import type { SurveyContent } from '../records/content';
 import type { Vertex } from '../records/plan';
 import type { PlanItem } from '../records/planItem';
@@ -64,6 +64,21 @@ function createNodeLabeler({ plan, survey }: SurveyContent): (node: PlanNode) =>
   };
 }
 
+/** Returns `findRoomAt` for many nodes: bounding boxes spare it most of its polygon tests. */
+function createRoomFinder(
+  planItems: readonly PlanItem[],
+): (node: PlanNode) => PlanItem | undefined {
+  const rooms = filterItemsByKind(planItems, 'room').map((room) => ({
+    room,
+    bounds: expandBounds(getBounds(room.points), GRID_LINE_TOLERANCE_M),
+  }));
+  return (node) =>
+    findRoomAt(
+      node,
+      rooms.filter(({ bounds }) => isPointInBounds(node, bounds)).map(({ room }) => room),
+    );
+}
+
 /**
  * Lists every node that can be measured: those already measured in this survey or in
  * `earlierContent`, the outline's corners, the grid, and `addedNodes`, which have no reading yet.
@@ -90,7 +105,7 @@ export function listSurveyNodes(
   const chosenNodeIds = new Set(chosenNodes.map(({ nodeId }) => nodeId));
   const repeatsEarlierSurvey =
     earlierContent?.survey.gridSpacingM === gridSpacingM && earlierContent.readings.length > 0;
-  const rooms = content.planItems.filter(({ kind }) => kind === 'room');
+  const findRoom = createRoomFinder(content.planItems);
   const labelNode = createNodeLabeler(content);
   return uniqBy(allNodes, ({ nodeId }) => nodeId)
     .sort((first, second) => first.y - second.y || first.x - second.x)
@@ -98,7 +113,7 @@ export function listSurveyNodes(
       ...node,
       ...getGridIndex(node, gridSpacingM),
       label: labelNode(node),
-      room: findRoomAt(node, rooms),
+      room: findRoom(node),
       isProposed: !repeatsEarlierSurvey || chosenNodeIds.has(node.nodeId),
     }));
 }

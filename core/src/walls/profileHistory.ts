@@ -6,7 +6,12 @@ import type { Wall } from '../geometry/walls';
 import type { SurveyContent } from '../records/content';
 import { compareSurveysByDate } from '../records/survey';
 import type { Station, WallProfile } from '../records/wallProfile';
-import { createWallProfile, findProfileWall, isSameProfileLocation } from './wallProfiles';
+import {
+  createWallProfile,
+  findProfileWall,
+  hasForeignReference,
+  isSameProfileLocation,
+} from './wallProfiles';
 
 const REFERENCE_TOLERANCE_M = 0.25;
 
@@ -62,7 +67,7 @@ function findMatchingProfile(content: SurveyContent, target: WallProfile): WallP
 }
 
 function getReferenceWarning(current: SurveyProfile, unrelatedCount: number): string | undefined {
-  if (getReferenceNodeId(current) !== current.content.survey.referenceNodeId) {
+  if (hasForeignReference(current.profile, current.content.survey)) {
     return 'This profile was measured from a different reference point than the rest of this survey.';
   }
   if (unrelatedCount === 0) return undefined;

@@ -32,21 +32,16 @@ function createMarker({ x, y }: Point, radiusPx: number, fill: string): Primitiv
 }
 
 /** Highlights `wall`, and marks its station 0 and, if given, the position `markedDistanceM`. */
-export function buildSelectedWallScene(
-  wall: Wall,
-  viewport: Viewport,
-  markedDistanceM?: number,
-): Scene {
+export function buildSelectedWallScene(wall: Wall, viewport: Viewport, markedDistanceM = 0): Scene {
   const start = convertToScreen(wall.start, viewport);
-  const scene = [
+  const offsetPx = Math.min(markedDistanceM, wall.lengthM) * viewport.pxPerM;
+  const position = addPoints(start, scalePoint(getDirection(wall.start, wall.end), offsetPx));
+  return [
     createWallStroke(wall, viewport, PALETTE.selection),
+    createMarker(position, 4, PALETTE.surface),
     createMarker(start, 6.5, PALETTE.selection),
     ...createLabel('0', start, { fontSize: 10, fontWeight: 700, fill: PALETTE.surface }),
   ];
-  if (markedDistanceM === undefined) return scene;
-  const offsetPx = Math.min(markedDistanceM, wall.lengthM) * viewport.pxPerM;
-  const position = addPoints(start, scalePoint(getDirection(wall.start, wall.end), offsetPx));
-  return [...scene, createMarker(position, 4, PALETTE.surface)];
 }
 
 /** Draws a small outline that shows where a profile was measured. */

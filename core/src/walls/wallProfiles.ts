@@ -59,3 +59,8 @@ export function findProfileWall(wallKey: string, outline: readonly Vertex[]): Wa
     lengthM: getDistance(firstPart.start, lastPart.end),
   };
 }
+
+/** Returns true for a level profile that another device measured against a different reference. */
+export function hasForeignReference({ referenceNodeId }: WallProfile, survey: Survey): boolean {
+  return referenceNodeId !== undefined && referenceNodeId !== survey.referenceNodeId;
+}

@@ -64,7 +64,8 @@ function buildWallProfiles(
       distM: index * spacingFt * METERS_PER_FOOT,
       valueMm: valueIn * MM_PER_INCH,
     }));
-    return { ...createWallProfile(survey, location), stations };
+    const profile = { ...createWallProfile(survey, location), stations };
+    return profileType === 'plumb' ? { ...profile, baseGapMm: 6 * MM_PER_INCH } : profile;
   });
 }
 

@@ -40,7 +40,7 @@ export function ElevationsMode(): ReactElement {
 
   const renderPanel = (): ReactElement => {
     if (survey.referenceNodeId === undefined)
-      return <ReferencePlacementPanel selection={selection} />;
+      return <ReferencePlacementPanel selection={selection} settings={settings} />;
     if (!selectedNode) return <ProgressPanel selection={selection} />;
     if (selectedNode.nodeId === survey.referenceNodeId)
       return <ReferencePanel node={selectedNode} selection={selection} settings={settings} />;

@@ -18,6 +18,7 @@ import { Notice } from '../../common/Notice';
 import { useBackButton } from '../../layout/useBackButton';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { EntryKeypad, SAVE_REFUSED_MESSAGE, type SubmitEntry } from '../entry/EntryKeypad';
+import { ReferenceChangedPanel } from '../entry/ReferenceChangedPanel';
 import type { EntrySettings } from '../entry/useEntrySettings';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { CorrectionsSheet } from './CorrectionsSheet';
@@ -53,6 +54,7 @@ export function ReadingPanel({ node, selection, settings }: ReadingPanelProps): 
   const isWideLayout = useIsWideLayout();
   const [isCorrectionsOpen, setIsCorrectionsOpen] = useState(false);
   useBackButton(selection.clearSelection);
+  if (settings.isReferenceChanged) return <ReferenceChangedPanel settings={settings} />;
 
   const { grid, previousNode, selectNextNode } = selection;
   const { instrument } = settings;
@@ -67,6 +69,7 @@ export function ReadingPanel({ node, selection, settings }: ReadingPanelProps): 
     if ('error' in result) return result.error;
     const newReading = createReading(content.survey, node, result.valueMm, correction?.id);
     if (!saveEdit([confirmRepeatedReading(newReading, content)])) return SAVE_REFUSED_MESSAGE;
+    settings.bindToReference();
     selectNextNode('recorded');
     return undefined;
   };

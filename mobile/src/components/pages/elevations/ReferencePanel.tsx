@@ -37,7 +37,7 @@ export function ReferencePanel({ node, selection, settings }: ReferencePanelProp
 
   const removeReference = (): void => {
     if (!saveEdit([{ ...survey, referenceNodeId: undefined, referenceNote: '' }])) return;
-    settings.updateSettings({ instrument: ZEROED_INSTRUMENT });
+    settings.updateSettings({ instrument: ZEROED_INSTRUMENT, referenceNodeId: undefined });
     selection.clearSelection();
   };
 

@@ -5,12 +5,21 @@ import { View } from 'react-native';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
+import type { EntrySettings } from '../entry/useEntrySettings';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { ReferenceNoteSheet } from './ReferenceNoteSheet';
 import type { NodeSelection } from './useNodeSelection';
 
+interface ReferencePlacementPanelProps {
+  selection: NodeSelection;
+  settings: EntrySettings;
+}
+
 /** The first step of a survey: choosing the node whose elevation is 0. */
-export function ReferencePlacementPanel({ selection }: { selection: NodeSelection }): ReactElement {
+export function ReferencePlacementPanel({
+  selection,
+  settings,
+}: ReferencePlacementPanelProps): ReactElement {
   const { content, saveEdit, setMode } = useWorkspace();
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const { selectedNode } = selection;
@@ -18,8 +27,9 @@ export function ReferencePlacementPanel({ selection }: { selection: NodeSelectio
   const saveReference = (referenceNote: string): void => {
     const referenceNodeId = selectedNode?.nodeId;
     setIsNoteOpen(false);
-    if (saveEdit([{ ...content.survey, referenceNodeId, referenceNote }]))
-      selection.startRoute(referenceNodeId);
+    if (!saveEdit([{ ...content.survey, referenceNodeId, referenceNote }])) return;
+    settings.updateSettings({ referenceNodeId });
+    selection.startRoute(referenceNodeId);
   };
 
   return (

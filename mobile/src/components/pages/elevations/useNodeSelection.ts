@@ -1,25 +1,17 @@
 import {
   buildElevationGrid,
-  convertToScreen,
   type ElevationGrid,
   findGridNode,
   findNextNode,
   getPlanBounds,
-  isPointInBounds,
   listEarlierSurveys,
   type PlanNode,
-  type Point,
   type SurveyNode,
-  type Viewport,
 } from '@levelmark/core';
 import { useMemo, useState } from 'react';
 
 import { useWorkspace } from '../workspace/useWorkspace';
-
-/** At this zoom every reading keeps its label, and every node is a full touch target. */
-const MIN_NODE_PITCH_PX = 48;
-/** Keeps the selected node clear of the canvas's edges, its hint and its buttons. */
-const FOLLOW_INSETS_PX = { side: 36, top: 52, bottom: 76 };
+import { useFollowNode } from './useFollowNode';
 
 interface SelectionState {
   nodeId?: string;
@@ -42,16 +34,6 @@ export interface NodeSelection {
   clearSelection: () => void;
 }
 
-function isClearOfEdges(point: Point, viewport: Viewport): boolean {
-  const { side, top, bottom } = FOLLOW_INSETS_PX;
-  return isPointInBounds(convertToScreen(point, viewport), {
-    minX: side,
-    minY: top,
-    maxX: viewport.widthPx - side,
-    maxY: viewport.heightPx - bottom,
-  });
-}
-
 /** Tracks the node that is being measured, and keeps it in view. */
 export function useNodeSelection(): NodeSelection {
   const { content, projectContent, canvas } = useWorkspace();
@@ -67,21 +49,11 @@ export function useNodeSelection(): NodeSelection {
     [content, earlierContent, pendingNode],
   );
   const selectedNode = findGridNode(grid, state.nodeId);
+  const followNode = useFollowNode(selectedNode);
 
   const clearSelection = (): void => {
     setState({ skippedNodeIds: [] });
     canvas.fitBounds(getPlanBounds(content));
-  };
-
-  const centerNode = (node: Point): void =>
-    canvas.centerOn(
-      node,
-      Math.max(canvas.viewport.pxPerM, MIN_NODE_PITCH_PX / content.survey.gridSpacingM),
-    );
-
-  const followNode = (node: Point): void => {
-    // Without a selection the keypad is about to open, which shrinks the canvas.
-    if (!selectedNode || !isClearOfEdges(node, canvas.viewport)) centerNode(node);
   };
 
   const selectNode = (node: PlanNode): void => {
@@ -120,7 +92,7 @@ export function useNodeSelection(): NodeSelection {
     );
     const firstNode = findNextNode(route, undefined, new Set(elevationsByNodeId.keys()));
     setState({ nodeId: firstNode?.nodeId, skippedNodeIds: [] });
-    if (firstNode) centerNode(firstNode);
+    if (firstNode) followNode(firstNode);
   };
 
   return {

@@ -31,7 +31,7 @@ interface EntryKeypadProps {
   recordedEntryMm?: number;
   /** The middle of the five quick keys, which are hidden without it. */
   expectedEntryMm?: number;
-  /** Shown beside the typed value. */
+  /** Shown beside the typed value, unless an error needs the width. */
   accessory?: ReactNode;
   secondaryKey?: KeypadKey;
   submitLabel?: string;
@@ -121,7 +121,9 @@ export function EntryKeypad({
             error={draft.error}
           />
         </View>
-        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+        {accessory && draft.error === undefined ? (
+          <View style={styles.accessory}>{accessory}</View>
+        ) : null}
       </View>
       {expectedEntryMm !== undefined && (
         <View style={styles.quickKeys}>

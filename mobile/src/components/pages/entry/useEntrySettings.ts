@@ -10,12 +10,17 @@ import { showErrorToast } from '../../common/toast';
 const entrySettingsSchema = z.object({
   instrument: instrumentSchema,
   correctionId: z.string().optional(),
+  /** The reference on which `instrument` was zeroed. */
+  referenceNodeId: z.string().optional(),
 });
 type StoredSettings = z.infer<typeof entrySettingsSchema>;
 
 const DEFAULT_SETTINGS: StoredSettings = { instrument: ZEROED_INSTRUMENT };
 
 export interface EntrySettings extends StoredSettings {
+  isReferenceChanged: boolean;
+  /** Records that the instrument is in use with the survey's current reference. */
+  bindToReference: () => void;
   updateSettings: (changes: Partial<StoredSettings>) => void;
 }
 
@@ -41,7 +46,7 @@ export function useEntrySettings(survey: Survey): EntrySettings {
   }, [keyValueStore, crashReporter, storageKey]);
 
   const updateSettings = (changes: Partial<StoredSettings>): void => {
-    const nextSettings = { ...settings, ...changes };
+    const nextSettings = { ...settings, referenceNodeId: survey.referenceNodeId, ...changes };
     setSettings(nextSettings);
     keyValueStore.setItem(storageKey, JSON.stringify(nextSettings)).catch((error: unknown) => {
       reportError(crashReporter, 'writeEntrySettings', error);
@@ -49,5 +54,15 @@ export function useEntrySettings(survey: Survey): EntrySettings {
     });
   };
 
-  return { ...settings, updateSettings };
+  const isBound = settings.referenceNodeId !== undefined;
+  const bindToReference = (): void => {
+    if (!isBound) updateSettings({});
+  };
+
+  return {
+    ...settings,
+    isReferenceChanged: isBound && settings.referenceNodeId !== survey.referenceNodeId,
+    bindToReference,
+    updateSettings,
+  };
 }

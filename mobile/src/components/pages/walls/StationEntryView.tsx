@@ -20,6 +20,7 @@ import { LengthSheet } from '../../common/LengthSheet';
 import { Notice } from '../../common/Notice';
 import { ScrollContent } from '../../layout/ScrollContent';
 import { useBackButton } from '../../layout/useBackButton';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWakeLock } from '../entry/useWakeLock';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { StationKeypad } from './StationKeypad';
@@ -38,6 +39,7 @@ interface StationEntryViewProps {
 export function StationEntryView({ history, onDone }: StationEntryViewProps): ReactElement {
   const { content, setMode } = useWorkspace();
   const units = useUnits();
+  const isWideLayout = useIsWideLayout();
   const { survey, plan } = content;
   const { profile, wall } = history;
   const [selectedDistM, setSelectedDistM] = useState(() => {
@@ -113,8 +115,8 @@ export function StationEntryView({ history, onDone }: StationEntryViewProps): Re
           />
         )}
         {profile.stations.length > 0 && (
-          <Card>
-            <WallChart history={history} />
+          <Card style={styles.chart}>
+            <WallChart history={history} isCompact={!isWideLayout} />
           </Card>
         )}
       </ScrollContent>
@@ -132,5 +134,6 @@ export function StationEntryView({ history, onDone }: StationEntryViewProps): Re
 }
 
 const styles = StyleSheet.create({
+  chart: { paddingVertical: SPACING.sm },
   stations: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import {
   findStation,
   formatStationDistance,
   getPlumbInstrument,
+  hasForeignReference,
   recordStation,
   type WallProfile,
 } from '@levelmark/core';
@@ -15,6 +16,7 @@ import { DropdownButton } from '../../common/DropdownButton';
 import { showErrorToast } from '../../common/toast';
 import { EntryKeypad, SAVE_REFUSED_MESSAGE, type SubmitEntry } from '../entry/EntryKeypad';
 import { InstrumentSheet } from '../entry/InstrumentSheet';
+import { ReferenceChangedPanel } from '../entry/ReferenceChangedPanel';
 import { useEntrySettings } from '../entry/useEntrySettings';
 import { useWorkspace } from '../workspace/useWorkspace';
 
@@ -33,6 +35,8 @@ export function StationKeypad({ profile, distM, onAdvance }: StationKeypadProps)
   const [isInstrumentOpen, setIsInstrumentOpen] = useState(false);
 
   const isPlumb = profile.profileType === 'plumb';
+  if (!isPlumb && settings.isReferenceChanged) return <ReferenceChangedPanel settings={settings} />;
+
   const instrument = isPlumb ? getPlumbInstrument(profile) : settings.instrument;
   const station = findStation(profile, distM);
   const nearestStation = minBy(profile.stations, (other) => Math.abs(other.distM - distM));
@@ -43,9 +47,12 @@ export function StationKeypad({ profile, distM, onAdvance }: StationKeypadProps)
       : convertReadingToEntry(nearestStation?.valueMm ?? 0, instrument);
 
   const recordEntry: SubmitEntry = (entryMm) => {
+    if (hasForeignReference(profile, content.survey))
+      return 'This profile used another reference. Delete it to measure again';
     const result = recordStation(profile, { distM, entryMm }, settings.instrument, units);
     if ('error' in result) return result.error;
     if (!saveEdit([result.profile])) return SAVE_REFUSED_MESSAGE;
+    if (!isPlumb) settings.bindToReference();
     onAdvance();
     return undefined;
   };

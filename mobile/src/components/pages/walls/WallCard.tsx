@@ -1,8 +1,8 @@
-import { formatWallProfileTitle, type WallProfileHistory } from '@levelmark/core';
+import { formatProfileType, formatWallName, type WallProfileHistory } from '@levelmark/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../../constants/theme';
+import { COLORS, SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
@@ -33,7 +33,10 @@ export function WallCard({
       />
       <View style={styles.text}>
         <AppText role="heading" variant="bodyStrong">
-          {formatWallProfileTitle(history, units)}
+          {formatWallName(history)}
+        </AppText>
+        <AppText variant="secondary" color={COLORS.text}>
+          {formatProfileType(history.profile, units)}
         </AppText>
         <AppText variant="caption">{caption}</AppText>
       </View>

@@ -9,12 +9,21 @@ import { View } from 'react-native';
 import { useUnits } from '../../../services/hooks';
 import { SceneView } from '../../canvas/SceneView';
 
-const HEIGHTS_PX = { level: 200, plumb: 260 };
+const HEIGHTS_PX = { level: 200, plumb: 260, compact: 144 };
 
-export function WallChart({ history }: { history: WallProfileHistory }): ReactElement {
+interface WallChartProps {
+  history: WallProfileHistory;
+  /** Makes the chart fit above a phone's keypad. */
+  isCompact?: boolean;
+}
+
+export function WallChart({ history, isCompact = false }: WallChartProps): ReactElement {
   const units = useUnits();
   const [widthPx, setWidthPx] = useState(0);
-  const size = { widthPx, heightPx: HEIGHTS_PX[history.profile.profileType] };
+  const size = {
+    widthPx,
+    heightPx: HEIGHTS_PX[isCompact ? 'compact' : history.profile.profileType],
+  };
   return (
     <View
       accessible

@@ -17,11 +17,13 @@ import {
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
 import { CanvasLayer } from '../../canvas/CanvasLayer';
 import { PlanCanvas } from '../../canvas/PlanCanvas';
 import { AppText } from '../../common/AppText';
 import { ListRow } from '../../common/ListRow';
+import { RowGroup } from '../../common/RowGroup';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { FloorLayer } from '../entry/FloorLayer';
 import { useWorkspace } from '../workspace/useWorkspace';
@@ -66,16 +68,18 @@ export function WallPickerView({ earlierSurveys, onSelect }: WallPickerViewProps
         </AppText>
       </View>
     ) : (
-      <ScrollView nestedScrollEnabled style={!isWideLayout && styles.compactList}>
-        {histories.map((history) => (
-          <ListRow
-            key={history.profile.id}
-            icon={PROFILE_TYPE_ICONS[history.profile.profileType]}
-            title={formatWallProfileTitle(history, units)}
-            subtitle={describeProgress(history)}
-            onPress={() => onSelect(history.profile)}
-          />
-        ))}
+      <ScrollView nestedScrollEnabled style={[styles.list, !isWideLayout && styles.compactList]}>
+        <RowGroup>
+          {histories.map((history) => (
+            <ListRow
+              key={history.profile.id}
+              icon={PROFILE_TYPE_ICONS[history.profile.profileType]}
+              title={formatWallProfileTitle(history, units)}
+              subtitle={describeProgress(history)}
+              onPress={() => onSelect(history.profile)}
+            />
+          ))}
+        </RowGroup>
       </ScrollView>
     );
 
@@ -107,6 +111,7 @@ export function WallPickerView({ earlierSurveys, onSelect }: WallPickerViewProps
 }
 
 const styles = StyleSheet.create({
+  list: { marginHorizontal: -SPACING.lg },
   // Two and a half rows, so that a longer list shows that it scrolls.
   compactList: { maxHeight: 143 },
 });

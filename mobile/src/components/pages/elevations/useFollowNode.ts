@@ -1,0 +1,50 @@
+import {
+  convertToScreen,
+  getBounds,
+  getBoundsCenter,
+  isPointInBounds,
+  type PlanNode,
+  type Point,
+} from '@levelmark/core';
+import { clamp } from 'es-toolkit';
+
+import { useWorkspace } from '../workspace/useWorkspace';
+
+/** At this zoom every reading keeps its label, and every node is a full touch target. */
+const MIN_NODE_PITCH_PX = 48;
+/** Keeps the selected node clear of the canvas's sides, and of its hint and buttons. */
+const INSET_PX = { x: 36, y: 76 };
+
+/** Returns a function that brings a node into view, with as much of the house as fits around it. */
+export function useFollowNode(selectedNode: PlanNode | undefined): (node: Point) => void {
+  const { content, canvas } = useWorkspace();
+  const { referenceNodeId, gridSpacingM } = content.survey;
+  const { viewport } = canvas;
+  // Until the keypad is open, the height that it leaves for the canvas is unknown.
+  const isKeypadOpen =
+    referenceNodeId !== undefined &&
+    selectedNode !== undefined &&
+    selectedNode.nodeId !== referenceNodeId;
+
+  return (node) => {
+    const clearBounds = {
+      minX: INSET_PX.x,
+      minY: INSET_PX.y,
+      maxX: viewport.widthPx - INSET_PX.x,
+      maxY: viewport.heightPx - INSET_PX.y,
+    };
+    if (isKeypadOpen && isPointInBounds(convertToScreen(node, viewport), clearBounds)) return;
+
+    const pxPerM = Math.max(viewport.pxPerM, MIN_NODE_PITCH_PX / gridSpacingM);
+    const maxOffsetXM = (viewport.widthPx / 2 - INSET_PX.x) / pxPerM;
+    const maxOffsetYM = isKeypadOpen ? Math.max(viewport.heightPx / 2 - INSET_PX.y, 0) / pxPerM : 0;
+    const planCenter = getBoundsCenter(getBounds(content.plan.outline));
+    canvas.centerOn(
+      {
+        x: clamp(planCenter.x, node.x - maxOffsetXM, node.x + maxOffsetXM),
+        y: clamp(planCenter.y, node.y - maxOffsetYM, node.y + maxOffsetYM),
+      },
+      pxPerM,
+    );
+  };
+}
