@@ -56,5 +56,11 @@ export function applyProjectForm(
   const changedEntries = Object.entries(details).filter(
     ([field, value]) => value !== initialValues.get(field),
   );
-  return { ...current, ...Object.fromEntries(changedEntries) };
+  const currentValues = new Map<string, unknown>(Object.entries(current));
+  const replacesUnseenValue = changedEntries.some(
+    ([field]) => currentValues.get(field) !== initialValues.get(field),
+  );
+  // The earlier `updatedAt` makes sync keep the unseen version as a conflict copy.
+  const { updatedAt } = replacesUnseenValue ? initial : current;
+  return { ...current, ...Object.fromEntries(changedEntries), updatedAt };
 }

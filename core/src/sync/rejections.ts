@@ -1,3 +1,4 @@
+import { lowerCase } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { getSurveyId } from '../records/content';
@@ -7,7 +8,9 @@ import type { ChangeRejection } from './serverRecord';
 export function describeInvalidRecord(error: z.ZodError): ChangeRejection {
   const [issue] = error.issues;
   const isOverLimit = issue?.code === 'too_big' && ['array', 'string'].includes(issue.origin);
-  const detail = [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
+  const detail = [lowerCase(issue?.path.join(' ') ?? ''), issue?.message]
+    .filter(Boolean)
+    .join(': ');
   return {
     code: isOverLimit ? 'limit_exceeded' : 'invalid_record',
     message: `This change could not be saved (${detail}).`,

@@ -78,6 +78,9 @@ export const checkpointSlice = createSlice({
       const download = state.downloads[payload.projectId];
       if (download) download.cachedMediaVersion = payload.mediaVersion;
     },
+    setLastSyncedAt: (state, { payload }: PayloadAction<number>) => {
+      state.lastSyncedAt = payload;
+    },
     clearCursors: ({ databaseEpoch, clockOffsetMs }) => ({
       ...initialState,
       databaseEpoch,
@@ -95,7 +98,6 @@ export const checkpointSlice = createSlice({
       state.indexCursor = response.indexCursor ?? state.indexCursor;
       state.clockOffsetMs = response.serverTime - receivedAt;
       state.recentProjectIds = response.recentProjectIds;
-      if (!response.hasMore) state.lastSyncedAt = receivedAt;
       for (const [projectId, cursor] of Object.entries(response.projectCursors)) {
         const download = ensureDownload(state, projectId);
         download.cursor = cursor;

@@ -31,7 +31,17 @@ export function applyEdit(
   return { ...entry, record, server: getServerRecord(entry), pending };
 }
 
-/** A pending edit keeps its `baseVersion`, so the server detects its conflict with `incoming`. */
+/** True when `incoming` only deletes or restores the project version on which the pending edit was made. */
+function changesOnlyDeletion(
+  { record, server, pending }: RecordEntry,
+  incoming: SyncedRecord,
+): boolean {
+  if (record.recordType !== 'project' || record.deleted) return false;
+  if (!server?.record || server.version !== pending?.baseVersion) return false;
+  return hasEqualEditableFields(incoming, { ...server.record, deleted: incoming.deleted });
+}
+
+/** A pending edit keeps its `baseVersion` when `incoming` edits a field, so the server detects the conflict. */
 export function applyServerRecord(
   entry: RecordEntry | undefined,
   incoming: VersionedRecord,
@@ -41,9 +51,16 @@ export function applyServerRecord(
   if (entry.server && entry.server.version >= incoming.version) return entry;
   const isPurge = record.recordType === 'project' && record.isPurged;
   const recordBeforePurge = isPurge ? entry.record : undefined;
-  return entry.pending
-    ? { ...entry, server: incoming, recordBeforePurge }
-    : { ...entry, record, server, recordBeforePurge };
+  if (!entry.pending) return { ...entry, record, server, recordBeforePurge };
+  const baseVersion = changesOnlyDeletion(entry, record)
+    ? incoming.version
+    : entry.pending.baseVersion;
+  return {
+    ...entry,
+    server: incoming,
+    pending: { ...entry.pending, baseVersion },
+    recordBeforePurge,
+  };
 }
 
 /** Returns undefined when the server has no version to return to. */

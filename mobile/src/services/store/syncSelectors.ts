@@ -9,7 +9,7 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** False without a network, and after a request that got no response. */
   isOnline: boolean;
-  /** True until the device has pulled the company's project list once. */
+  /** True until the device has completed one sync. */
   isFirstSync: boolean;
   receivedRecordCount: number;
   /** The number of records and files that the server does not have yet. */

@@ -160,6 +160,14 @@ describe('a project that is deleted while another device has an unsent photo', (
     ]);
   });
 
+  test('takes an offline edit without a conflict when it is restored', async () => {
+    await phone.saveRecords([{ ...project, notes: 'Offline' }]);
+    await phone.syncAll();
+    restoreProject(phone.getSession(), findDeletedProject(phone).project);
+    await phone.syncAll();
+    expect(phone.getSyncState(project.id)).toBe('synced');
+  });
+
   test('has nothing pending once the work is discarded', async () => {
     await phone.syncAll();
     await discardLocalWork(phone.getSession(), project.id);

@@ -1,3 +1,4 @@
+import { applyProjectForm } from '@levelmark/core';
 import { ACCOUNTS } from '@levelmark/dev/accounts';
 import { buildReading } from '@levelmark/dev/testing/syncRecords';
 import { createSyncScenario, interceptNextResponse } from '@levelmark/dev/testing/syncScenario';
@@ -176,7 +177,10 @@ test('keeps a pulled edit as a copy when a form that was open saves over it', as
   const formProject = (await phone.openProject(project.id)).project;
   api.insertRecords([{ ...project, notes: 'From the office', updatedAt: 1 }]);
   await phone.syncAll();
-  await phone.saveRecords([{ ...formProject, address: '12 Elm St' }]);
+  const pulledProject = (await phone.openProject(project.id)).project;
+  await phone.saveRecords([
+    applyProjectForm(pulledProject, formProject, { notes: 'From the form' }),
+  ]);
   await phone.syncAll();
   expect(selectConflicts(phone.getState(), project.id)).toMatchObject([
     { copy: { record: { notes: 'From the office' } } },

@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 
 import { postSync } from '../api/endpoints';
 import { applySyncResponse, resetDatabaseEpoch } from '../store/actions';
+import { checkpointActions } from '../store/checkpointSlice';
 import { selectProjectCursors, selectPulledProjectIds } from './downloadScope';
 import { prepareChanges, selectQueuedEntries } from './outbox';
 import type { SyncContext } from './syncContext';
@@ -56,4 +57,5 @@ export async function syncRecords(context: SyncContext): Promise<void> {
   await context.replica.unloadIdleContent();
   let hasMore = true;
   while (hasMore) hasMore = await exchangePage(context);
+  context.replica.store.dispatch(checkpointActions.setLastSyncedAt(context.getNowMs()));
 }

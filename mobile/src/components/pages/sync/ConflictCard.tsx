@@ -4,7 +4,7 @@ import {
   formatTimestamp,
   type ProjectContent,
 } from '@levelmark/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, type Tone, TONE_COLORS } from '../../../constants/theme';
@@ -23,25 +23,33 @@ interface VersionPanelProps {
   tone: Tone;
   version: AuthoredRecord;
   fields: { label: string; text: string }[];
+  children: ReactNode;
 }
 
-function VersionPanel({ title, tone, version, fields }: VersionPanelProps): ReactElement {
+function VersionPanel({ title, tone, version, fields, children }: VersionPanelProps): ReactElement {
   const authorName = useMemberName(version.updatedBy);
+  const editTime = formatTimestamp(version.record.updatedAt, 'MMM d, h:mm a');
   return (
-    <View accessible style={[styles.panel, { backgroundColor: TONE_COLORS[tone].fill }]}>
-      <AppText variant="label" color={TONE_COLORS[tone].text}>
-        {title}
-      </AppText>
-      {fields.map(({ label, text }) => (
-        <View key={label}>
-          <AppText variant="caption">{label}</AppText>
-          <AppText variant="bodyStrong">{text}</AppText>
-        </View>
-      ))}
-      <AppText
-        variant="caption"
-        style={styles.author}
-      >{`By ${authorName}\n${formatTimestamp(version.record.updatedAt, 'MMM d, h:mm a')}`}</AppText>
+    <View style={[styles.panel, { backgroundColor: TONE_COLORS[tone].fill }]}>
+      <View accessible>
+        <AppText variant="label" color={TONE_COLORS[tone].text}>
+          {title}
+        </AppText>
+        <AppText variant="caption">{`By ${authorName} · ${editTime}`}</AppText>
+      </View>
+      <View style={styles.fields}>
+        {fields.map(({ label, text }) => (
+          <View accessible key={label} style={styles.field}>
+            <AppText variant="secondary" style={styles.fieldLabel}>
+              {label}
+            </AppText>
+            <AppText variant="bodyStrong" style={styles.fieldValue}>
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {children}
     </View>
   );
 }
@@ -79,40 +87,40 @@ export function ConflictCard({
       {differences.length === 0 && (
         <AppText variant="secondary">The two versions differ only in fine detail.</AppText>
       )}
-      <View style={styles.columns}>
+      <View style={styles.panels}>
         <VersionPanel
           title="Current"
           tone="brand"
           version={conflict.current}
           fields={differences.map(({ label, currentText }) => ({ label, text: currentText }))}
-        />
+        >
+          <Button label="Keep current" onPress={() => keepCurrentVersion(session, [conflict])} />
+        </VersionPanel>
         <VersionPanel
           title="Other version"
           tone="neutral"
           version={conflict.copy}
           fields={differences.map(({ label, copyText }) => ({ label, text: copyText }))}
-        />
-      </View>
-      <View style={styles.columns}>
-        <Button
-          label="Keep current"
-          onPress={() => keepCurrentVersion(session, [conflict])}
-          style={styles.button}
-        />
-        <Button
-          label="Restore this version"
-          variant="outlined"
-          onPress={restoreCopy}
-          style={styles.button}
-        />
+        >
+          <Button label="Restore this version" variant="outlined" onPress={restoreCopy} />
+        </VersionPanel>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACING.sm },
-  panel: { flex: 1, padding: SPACING.md, gap: SPACING.sm, borderRadius: RADII.card },
-  author: { marginTop: 'auto' },
-  button: { flex: 1 },
+  // The panels sit side by side on a tablet and wrap on a phone.
+  panels: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  panel: {
+    flexGrow: 1,
+    flexBasis: 240,
+    padding: SPACING.md,
+    gap: SPACING.md,
+    borderRadius: RADII.card,
+  },
+  fields: { flexGrow: 1, gap: SPACING.xs },
+  field: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  fieldLabel: { flex: 1 },
+  fieldValue: { flex: 3, minWidth: 0 },
 });

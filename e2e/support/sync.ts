@@ -1,0 +1,51 @@
+import type { Project } from '@levelmark/core';
+import { ACCOUNTS } from '@levelmark/dev/accounts';
+import { signIn } from '@levelmark/dev/testing/apiClient';
+import type { Page } from '@playwright/test';
+
+import { fillField, getButton, openProject, selectTab, tapButton } from './app';
+
+/** Edits a project through the API, as the office member. */
+export async function editProjectRemotely(
+  apiUrl: string,
+  clientName: string,
+  fields: Partial<Project>,
+): Promise<void> {
+  const office = await signIn(apiUrl, ACCOUNTS.office);
+  const { records } = await office.sync({ indexCursor: 0 });
+  const stored = records.find(
+    ({ record }) => record.recordType === 'project' && record.clientName === clientName,
+  );
+  if (!stored) throw new Error(`No project has the clientName ${clientName}`);
+  await office.push([{ ...stored.record, ...fields, updatedAt: Date.now() }], stored.version);
+}
+
+/** Starts and ends on the Projects list. */
+export async function editProjectNotes(
+  page: Page,
+  clientName: string,
+  notes: string,
+): Promise<void> {
+  await openProject(page, clientName);
+  await tapButton(page, 'Project actions');
+  await tapButton(page, 'Edit project');
+  await fillField(page, 'Notes', notes);
+  await tapButton(page, 'Save');
+  await getButton(page, 'Project actions').waitFor();
+  // A wide layout shows the project beside the list.
+  if (await getButton(page, 'Back').isVisible()) await tapButton(page, 'Back');
+}
+
+export async function openSetting(page: Page, name: RegExp): Promise<void> {
+  await selectTab(page, 'Settings');
+  await tapButton(page, name);
+}
+
+/** Waits until the first sync has downloaded the projects, and ends on the Projects list. */
+export async function goOffline(page: Page): Promise<void> {
+  await openSetting(page, /^Sync/);
+  await page.getByText('Everything is synced').waitFor();
+  await page.context().setOffline(true);
+  await tapButton(page, 'Back');
+  await selectTab(page, 'Projects');
+}
