@@ -5,6 +5,7 @@ export const COLORS = {
   ...PALETTE,
   segmentTrack: '#E3E8EF',
   backdrop: 'rgba(20, 32, 46, 0.45)',
+  photoOverlay: 'rgba(20, 32, 46, 0.8)',
 } as const;
 
 export const TONE_COLORS = {

@@ -1,0 +1,34 @@
+import type { PinPhoto } from '@levelmark/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../../constants/theme';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
+import { PhotoTile } from './PhotoTile';
+
+interface PhotoGridProps {
+  photos: readonly PinPhoto[];
+  onOpenPhoto: (mediaId: string) => void;
+}
+
+export function PhotoGrid({ photos, onOpenPhoto }: PhotoGridProps): ReactElement {
+  const width = useIsWideLayout() ? '25%' : '33.33%';
+  return (
+    <View style={styles.grid}>
+      {photos.map(({ pin, media }, index) => (
+        <View key={media.id} style={[styles.cell, { width }]}>
+          <PhotoTile
+            media={media}
+            label={`Photo ${index + 1} of pin ${pin.pinNumber}`}
+            onPress={() => onOpenPhoto(media.id)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { margin: -SPACING.xs, flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { padding: SPACING.xs },
+});

@@ -1,0 +1,156 @@
+import {
+  addPinTags,
+  createTombstone,
+  describePinLocation,
+  hasEqualContent,
+  LIMITS,
+  listPinPhotos,
+  type PhotoPin,
+  type PinPhoto,
+  removePinPhoto,
+} from '@levelmark/core';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../../constants/theme';
+import { useAdapters } from '../../../services/adapters/AdaptersContext';
+import { Button } from '../../common/Button';
+import { Notice } from '../../common/Notice';
+import { Sheet } from '../../common/Sheet';
+import { TextField } from '../../common/TextField';
+import { showToast } from '../../common/toast';
+import { useWorkspace } from '../workspace/useWorkspace';
+import { PhotoGrid } from './PhotoGrid';
+import { PhotoViewer } from './PhotoViewer';
+import { TagEditor } from './TagEditor';
+import { usePhotoImport } from './usePhotoImport';
+
+// A save for each key would use up the undo steps.
+const CAPTION_SAVE_DELAY_MS = 1500;
+
+interface PhotoPinSheetProps {
+  /** The pin as it is currently stored. */
+  pin: PhotoPin;
+  onClose: () => void;
+}
+
+export function PhotoPinSheet({ pin: storedPin, onClose }: PhotoPinSheetProps): ReactElement {
+  const { content, projectContent, saveEdit } = useWorkspace();
+  const { sharing } = useAdapters();
+  const [captionDraft, setCaptionDraft] = useState<string>();
+  const [tagText, setTagText] = useState('');
+  const [viewedMediaId, setViewedMediaId] = useState<string>();
+  const [isClosing, setIsClosing] = useState(false);
+  const pin = { ...storedPin, caption: captionDraft ?? storedPin.caption };
+  const { activeSource, isCameraDenied, errorMessage, addPhotos } = usePhotoImport(pin);
+  const photos = listPinPhotos(content.survey, pin, projectContent.media);
+  const projectPins = projectContent.surveys.flatMap(({ photoPins }) => photoPins);
+
+  const savePin = (editedPin: PhotoPin): void => {
+    if (hasEqualContent(editedPin, storedPin) || saveEdit([editedPin])) setCaptionDraft(undefined);
+  };
+
+  const saveCaption = useEffectEvent(() => savePin(pin));
+  useEffect(() => {
+    if (captionDraft === undefined) return undefined;
+    const timer = setTimeout(() => saveCaption(), CAPTION_SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [captionDraft]);
+
+  // An import saves the whole pin, so the sheet stays until it ends and the pin cannot move meanwhile.
+  const finishClosing = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isClosing && !activeSource) finishClosing();
+  }, [isClosing, activeSource]);
+
+  const requestClose = (): void => {
+    savePin(addPinTags(pin, tagText, projectPins) ?? pin);
+    setIsClosing(true);
+  };
+  const openPhoto = (mediaId: string): void => {
+    Keyboard.dismiss();
+    setViewedMediaId(mediaId);
+  };
+  const removePhoto = ({ media }: PinPhoto): void => {
+    if (saveEdit([removePinPhoto(pin, media.id)])) showToast('Photo removed. Undo brings it back.');
+  };
+  const deletePin = (): void => {
+    if (!saveEdit([createTombstone(pin)])) return;
+    showToast('Pin deleted. Undo brings it back.');
+    onClose();
+  };
+
+  return (
+    <>
+      <Sheet
+        title={`Photo pin ${pin.pinNumber}`}
+        subtitle={describePinLocation(pin, content)}
+        onClose={requestClose}
+      >
+        {photos.length > 0 && <PhotoGrid photos={photos} onOpenPhoto={openPhoto} />}
+        {isCameraDenied && (
+          <Notice
+            tone="warning"
+            icon="camera-off-outline"
+            title="Camera access is off"
+            message="Allow it in Settings, or choose a photo from your library."
+            action={{ label: 'Open settings', onPress: () => void sharing.openSystemSettings() }}
+          />
+        )}
+        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        <View style={styles.sources}>
+          <Button
+            icon="camera-outline"
+            label="Take photo"
+            isLoading={activeSource === 'camera'}
+            onPress={() => addPhotos('camera')}
+            style={styles.source}
+          />
+          <Button
+            variant="outlined"
+            icon="image-multiple-outline"
+            label="From library"
+            isLoading={activeSource === 'library'}
+            onPress={() => addPhotos('library')}
+            style={styles.source}
+          />
+        </View>
+        <TextField
+          label="Caption"
+          placeholder="What the photos show"
+          multiline
+          maxLength={LIMITS.textLength}
+          value={pin.caption}
+          onChangeText={setCaptionDraft}
+        />
+        <TagEditor
+          pin={pin}
+          projectPins={projectPins}
+          text={tagText}
+          onTextChange={setTagText}
+          onPinChange={savePin}
+        />
+        <Button
+          variant="danger"
+          icon="delete-outline"
+          label="Delete pin"
+          isDisabled={activeSource !== undefined}
+          onPress={deletePin}
+        />
+      </Sheet>
+      {viewedMediaId !== undefined && (
+        <PhotoViewer
+          photos={photos}
+          initialMediaId={viewedMediaId}
+          action={{ icon: 'delete-outline', label: 'Remove photo', onPress: removePhoto }}
+          onClose={() => setViewedMediaId(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { flexDirection: 'row', gap: SPACING.md },
+  source: { flex: 1 },
+});

@@ -1,0 +1,125 @@
+import {
+  buildSurveyTopo,
+  compareSurveys,
+  DEFAULT_TOPO_LAYERS,
+  formatCalendarDate,
+  formatComparisonPeriod,
+  formatCount,
+  listEarlierSurveys,
+  summarizeSurvey,
+} from '@levelmark/core';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { useCompanyData, useUnits } from '../../../services/hooks';
+import { Button } from '../../common/Button';
+import { IconButton } from '../../common/IconButton';
+import { useWorkspace } from '../workspace/useWorkspace';
+import { WorkspaceLayout } from '../workspace/WorkspaceLayout';
+import { ComparisonPanel, type ComparisonView } from './ComparisonPanel';
+import { EarlierSurveySheet } from './EarlierSurveySheet';
+import { LayersSheet } from './LayersSheet';
+import { SectionPanel } from './SectionPanel';
+import { TooFewReadings } from './TooFewReadings';
+import { TopoCanvas } from './TopoCanvas';
+import { TopoSummary } from './TopoSummary';
+import { useSectionTool } from './useSectionTool';
+
+export function TopoMode(): ReactElement {
+  const { content, projectContent } = useWorkspace();
+  const { company } = useCompanyData();
+  const units = useUnits();
+  const [layers, setLayers] = useState(DEFAULT_TOPO_LAYERS);
+  const [openSheet, setOpenSheet] = useState<'layers' | 'earlierSurvey'>();
+  const [earlierSurveyId, setEarlierSurveyId] = useState<string>();
+  const [view, setView] = useState<ComparisonView>('change');
+
+  const earlierSurveys = useMemo(
+    () => listEarlierSurveys(projectContent.surveys, content.survey),
+    [projectContent.surveys, content.survey],
+  );
+  const surveyTopo = useMemo(() => buildSurveyTopo(content, company), [content, company]);
+  const comparison = useMemo(() => {
+    const earlier = earlierSurveys.find(({ survey }) => survey.id === earlierSurveyId);
+    return earlier && compareSurveys(earlier, content, company);
+  }, [earlierSurveys, earlierSurveyId, content, company]);
+  const { readingCount } = useMemo(() => summarizeSurvey(content, units), [content, units]);
+  const sectionTool = useSectionTool(surveyTopo);
+
+  const hasCanvas = surveyTopo.map !== undefined || comparison !== undefined;
+  const chooseEarlierSurvey = (): void => setOpenSheet('earlierSurvey');
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const startComparison = (): void => {
+    setView('change');
+    if (earlierSurveys.length === 1) setEarlierSurveyId(earlierSurveys[0]?.survey.id);
+    else chooseEarlierSurvey();
+  };
+
+  const renderPanel = (): ReactElement => {
+    if (comparison)
+      return (
+        <ComparisonPanel
+          comparison={comparison}
+          view={view}
+          onViewChange={setView}
+          onChooseSurvey={chooseEarlierSurvey}
+          onClose={() => setEarlierSurveyId(undefined)}
+        />
+      );
+    if (sectionTool.isActive)
+      return <SectionPanel section={sectionTool.section} onClose={sectionTool.toggleActive} />;
+    return (
+      <>
+        <TopoSummary topo={surveyTopo} />
+        <Button
+          variant="outlined"
+          icon="compare-horizontal"
+          label="Compare with an earlier survey"
+          onPress={startComparison}
+        />
+      </>
+    );
+  };
+
+  return (
+    <WorkspaceLayout
+      subtitle={
+        comparison
+          ? formatComparisonPeriod(comparison)
+          : `${formatCalendarDate(content.survey.date)} · ${formatCount(readingCount, 'reading')}`
+      }
+      headerActions={
+        hasCanvas && (
+          <IconButton icon="layers-outline" label="Layers" onPress={() => setOpenSheet('layers')} />
+        )
+      }
+      panel={hasCanvas && renderPanel()}
+    >
+      {hasCanvas ? (
+        <TopoCanvas
+          topo={comparison?.[view] ?? comparison?.later ?? surveyTopo}
+          layers={layers}
+          sectionTool={comparison ? undefined : sectionTool}
+        />
+      ) : (
+        <TooFewReadings
+          mappedCount={surveyTopo.points.length}
+          excludedCount={readingCount - surveyTopo.points.length}
+          onCompare={
+            earlierSurveys.length > 0 && content.readings.length > 0 ? startComparison : undefined
+          }
+        />
+      )}
+      {openSheet === 'layers' && (
+        <LayersSheet layers={layers} onChange={setLayers} onClose={closeSheet} />
+      )}
+      {openSheet === 'earlierSurvey' && (
+        <EarlierSurveySheet
+          surveys={earlierSurveys}
+          surveyId={earlierSurveyId}
+          onChange={setEarlierSurveyId}
+          onClose={closeSheet}
+        />
+      )}
+    </WorkspaceLayout>
+  );
+}
