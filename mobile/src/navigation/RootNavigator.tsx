@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { PhotosAndCracksScreen } from '../screens/PhotosAndCracksScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ReportScreen } from '../screens/ReportScreen';
@@ -39,6 +40,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+            <Stack.Screen name="PhotosAndCracks" component={PhotosAndCracksScreen} />
             <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen name="Sync" component={SyncScreen} />

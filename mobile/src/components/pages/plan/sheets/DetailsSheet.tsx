@@ -11,6 +11,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { LengthSheet } from '../../../common/LengthSheet';
+import { PhotoPinSheet } from '../../photos/PhotoPinSheet';
 import { useWorkspace } from '../../workspace/useWorkspace';
 import type { PlanEditor } from '../usePlanEditor';
 import { CrackSheet } from './CrackSheet';
@@ -31,7 +32,7 @@ export function DetailsSheet({
 }: DetailsSheetProps): ReactElement | null {
   const { content, saveEdit } = useWorkspace();
   if (element.type === 'vertex') return null;
-  if (element.type === 'pin') return null;
+  if (element.type === 'pin') return <PhotoPinSheet pin={element.pin} onClose={onClose} />;
   if (element.type === 'wall') {
     const { label, lengthM } = element.wall;
     return (
