@@ -5,6 +5,7 @@ import {
   groupForeignReadings,
 } from '@levelmark/core';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
@@ -51,11 +52,21 @@ export function ProgressPanel({ selection }: { selection: NodeSelection }): Reac
         <Button
           label={hasReadings ? 'Continue readings' : 'Start readings'}
           icon="dialpad"
+          style={styles.action}
           onPress={() => selection.startRoute(referenceNodeId)}
         />
       ) : (
-        <Button label="View topo" icon="map-outline" onPress={() => setMode('topo')} />
+        <Button
+          label="View topo"
+          icon="map-outline"
+          style={styles.action}
+          onPress={() => setMode('topo')}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginTop: 'auto' },
+});

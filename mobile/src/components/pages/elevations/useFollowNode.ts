@@ -8,6 +8,7 @@ import {
 } from '@levelmark/core';
 import { clamp } from 'es-toolkit';
 
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 
 /** At this zoom every reading keeps its label, and every node is a full touch target. */
@@ -20,11 +21,12 @@ export function useFollowNode(selectedNode: PlanNode | undefined): (node: Point)
   const { content, canvas } = useWorkspace();
   const { referenceNodeId, gridSpacingM } = content.survey;
   const { viewport } = canvas;
-  // Until the keypad is open, the height that it leaves for the canvas is unknown.
   const isKeypadOpen =
     referenceNodeId !== undefined &&
     selectedNode !== undefined &&
     selectedNode.nodeId !== referenceNodeId;
+  // On a phone, the canvas shrinks when the keypad opens below it.
+  const isHeightKnown = useIsWideLayout() || isKeypadOpen;
 
   return (node) => {
     const clearBounds = {
@@ -33,11 +35,13 @@ export function useFollowNode(selectedNode: PlanNode | undefined): (node: Point)
       maxX: viewport.widthPx - INSET_PX.x,
       maxY: viewport.heightPx - INSET_PX.y,
     };
-    if (isKeypadOpen && isPointInBounds(convertToScreen(node, viewport), clearBounds)) return;
+    if (isHeightKnown && isPointInBounds(convertToScreen(node, viewport), clearBounds)) return;
 
     const pxPerM = Math.max(viewport.pxPerM, MIN_NODE_PITCH_PX / gridSpacingM);
     const maxOffsetXM = (viewport.widthPx / 2 - INSET_PX.x) / pxPerM;
-    const maxOffsetYM = isKeypadOpen ? Math.max(viewport.heightPx / 2 - INSET_PX.y, 0) / pxPerM : 0;
+    const maxOffsetYM = isHeightKnown
+      ? Math.max(viewport.heightPx / 2 - INSET_PX.y, 0) / pxPerM
+      : 0;
     const planCenter = getBoundsCenter(getBounds(content.plan.outline));
     canvas.centerOn(
       {
