@@ -39,6 +39,26 @@ test('snaps a door onto a nearby wall', async ({ page, phone }) => {
   expect(door.points.map(({ y }) => y)).toEqual([0, 0]);
 });
 
+test('closes a room with Enter', async ({ page, phone }) => {
+  const content = await pullSampleSurvey(phone);
+  await tapButton(page, 'Room');
+  for (const position of [
+    [15, 22],
+    [22, 22],
+    [22, 28],
+  ])
+    await pressOnPlan(page, content, position);
+  await page.keyboard.press('Enter');
+  await commitField(page, 'Room name', 'Nook');
+  expect(await pullItemLabels(page, phone)).toContain('Nook');
+});
+
+test('numbers a dragged crack', async ({ page, phone }) => {
+  await tapButton(page, 'Crack');
+  await pressOnPlan(page, await pullSampleSurvey(phone), [3, 42], [9, 50]);
+  expect(await pullItemLabels(page, phone)).toContain('C3');
+});
+
 test('adds a note', async ({ page, phone }) => {
   await tapButton(page, 'Note');
   await pressOnPlan(page, await pullSampleSurvey(phone), [20, 30]);

@@ -1,11 +1,11 @@
 import { formatCount, LIMITS, type ProjectTableQuery } from '@levelmark/core';
-import { Button, Card, Pagination, Stack } from '@mantine/core';
+import { Button, Card, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiHomeCityOutline, mdiMagnify, mdiPlus, mdiTrashCanOutline } from '@mdi/js';
-import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
+import { PageControls } from '../../components/common/PageControls';
 import { QueryPlaceholder } from '../../components/common/QueryPlaceholder';
 import { PageHeader } from '../../components/layout/PageHeader';
 import { useListProjectsQuery } from '../../services/api/recordsApi';
@@ -65,18 +65,11 @@ export function ProjectsPage(): ReactElement {
       ) : (
         <QueryPlaceholder query={tableQuery} subject="the projects" />
       )}
-      {(pageCount > 1 || query.page > 1) && (
-        <Pagination
-          mx="auto"
-          size={44}
-          gap={4}
-          siblings={0}
-          total={pageCount}
-          value={query.page}
-          getControlProps={(control) => ({ 'aria-label': `${upperFirst(control)} page` })}
-          onChange={(page) => setParameter('page', String(page))}
-        />
-      )}
+      <PageControls
+        pageCount={pageCount}
+        pageNumber={query.page}
+        onChange={(page) => setParameter('page', String(page))}
+      />
       {isCreating && <ProjectModal onClose={createModal.close} />}
     </Stack>
   );

@@ -6,6 +6,7 @@ import {
   buildReadingsScene,
   buildRoomsScene,
   createElevationScale,
+  type ElevationGrid,
   findGridNode,
   findNearestElevation,
   formatCount,
@@ -16,15 +17,29 @@ import {
 } from '@levelmark/core';
 import { Box, Card, Group, Text, Title } from '@mantine/core';
 import { mdiDotsGrid } from '@mdi/js';
+import { sortBy } from 'es-toolkit';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
 import { PlanCanvas } from '../../../components/canvas/PlanCanvas';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
+import { PageControls } from '../../../components/common/PageControls';
 import { CanvasLayout } from '../../../components/layout/CanvasLayout';
 import { UndoButtons } from '../../../components/layout/UndoButtons';
 import { useSession } from '../../../services/SessionContext';
 import { useSurveyContext } from '../projectContext';
-import { ReadingsTable } from './ReadingsTable';
+import { type ReadingRow, ReadingsTable } from './ReadingsTable';
+
+const ROWS_PER_PAGE = 100;
+
+function listReadingRows(grid: ElevationGrid): ReadingRow[] {
+  return sortBy(grid.route, ['y', 'x']).flatMap((node) => {
+    const elevation = grid.elevationsByNodeId.get(node.nodeId);
+    return elevation
+      ? [{ ...elevation, node, isOutlier: grid.outlierNodeIds.has(node.nodeId) }]
+      : [];
+  });
+}
 
 export function ReadingsTab(): ReactElement {
   const { units, contourIntervalMm } = useSession().company;
@@ -32,8 +47,8 @@ export function ReadingsTab(): ReactElement {
   const [selectedNodeId, setSelectedNodeId] = useState<string>();
   const tableRef = useRef<HTMLDivElement>(null);
   const grid = useMemo(() => buildElevationGrid(content), [content]);
-  // A survey can hold 3,000 readings, so selecting one must not render the table again.
-  const table = useMemo(() => <ReadingsTable grid={grid} onSelect={setSelectedNodeId} />, [grid]);
+  const rows = useMemo(() => listReadingRows(grid), [grid]);
+  const [pageIndex, setPageIndex] = useState(0);
 
   if (content.readings.length === 0)
     return (
@@ -65,6 +80,9 @@ export function ReadingsTab(): ReactElement {
 
   function focusNearestReading(position: Point): void {
     const nodeId = findNearestElevation(grid.elevations, position)?.nodeId ?? '';
+    const rowIndex = rows.findIndex((row) => row.nodeId === nodeId);
+    if (rowIndex < 0) return;
+    flushSync(() => setPageIndex(Math.floor(rowIndex / ROWS_PER_PAGE)));
     const input = tableRef.current?.querySelector<HTMLInputElement>(
       `[data-node-id="${nodeId}"] input`,
     );
@@ -95,8 +113,16 @@ export function ReadingsTab(): ReactElement {
         mah={{ base: 480, md: 'none' }}
         style={{ overflowY: 'auto', flexShrink: 1 }}
       >
-        {table}
+        <ReadingsTable
+          rows={rows.slice(pageIndex * ROWS_PER_PAGE, (pageIndex + 1) * ROWS_PER_PAGE)}
+          onSelect={setSelectedNodeId}
+        />
       </Box>
+      <PageControls
+        pageCount={Math.ceil(rows.length / ROWS_PER_PAGE)}
+        pageNumber={pageIndex + 1}
+        onChange={(pageNumber) => setPageIndex(pageNumber - 1)}
+      />
     </>
   );
 

@@ -1,5 +1,4 @@
 import {
-  type ElevationGrid,
   formatElevation,
   formatElevationValue,
   formatNodeName,
@@ -8,7 +7,7 @@ import {
   type SurveyNode,
 } from '@levelmark/core';
 import { Badge, Text } from '@mantine/core';
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { CommitInput } from '../../../components/common/CommitInput';
 import { DataTable } from '../../../components/common/DataTable';
@@ -16,24 +15,21 @@ import { useSession } from '../../../services/SessionContext';
 import { useSurveyContext } from '../projectContext';
 import { correctReading } from './correctReading';
 
-interface ReadingRow extends NodeElevation {
+export interface ReadingRow extends NodeElevation {
   node: SurveyNode;
+  isOutlier: boolean;
 }
 
 interface ReadingsTableProps {
-  grid: ElevationGrid;
+  rows: readonly ReadingRow[];
   onSelect: (nodeId: string) => void;
 }
 
-export function ReadingsTable({ grid, onSelect }: ReadingsTableProps): ReactElement {
+export function ReadingsTable({ rows, onSelect }: ReadingsTableProps): ReactElement {
   const { units } = useSession().company;
   const { editor } = useSurveyContext();
-  const rows = sortBy(grid.route, ['y', 'x']).flatMap((node) => {
-    const elevation = grid.elevationsByNodeId.get(node.nodeId);
-    return elevation ? [{ ...elevation, node }] : [];
-  });
 
-  function renderPoint({ node, correction, valueMm }: ReadingRow): ReactElement {
+  function renderPoint({ node, correction, valueMm, isOutlier }: ReadingRow): ReactElement {
     return (
       <>
         <Text size="sm" fw={500}>
@@ -45,7 +41,7 @@ export function ReadingsTable({ grid, onSelect }: ReadingsTableProps): ReactElem
             correction && `${formatElevation(valueMm, units)} after ${correction.name}`,
           ]).join(' · ')}
         </Text>
-        {grid.outlierNodeIds.has(node.nodeId) && <Badge color="warning">Check this reading</Badge>}
+        {isOutlier && <Badge color="warning">Check this reading</Badge>}
       </>
     );
   }
