@@ -7,8 +7,9 @@ interface PdfOptions {
   trailerEntries?: string;
 }
 
-// A red 100 pt square in the bottom left corner.
-const PAGE_CONTENT = '1 0 0 rg 0 0 100 100 re f';
+// A red 100 pt square in the bottom left corner, and the walls of a three-room house.
+const PAGE_CONTENT =
+  '1 0 0 rg 0 0 100 100 re f 16 w 500 400 1600 950 re S 8 w 500 400 600 950 re 500 400 600 450 re S';
 
 /** Builds a PDF of 36 × 24 in pages. It has no cross-reference table, which readers rebuild. */
 export function buildPdf({
