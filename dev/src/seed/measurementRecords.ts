@@ -39,7 +39,8 @@ function buildReadings(
   return listGridNodes(plan.outline, survey.gridSpacingM)
     .filter(({ nodeId }) => nodeId !== reference.nodeId)
     .map((node) => {
-      const room = house.rooms.find(({ label }) => label === findRoomAt(node, planItems)?.label);
+      const roomLabel = findRoomAt(node, planItems)?.label;
+      const room = house.rooms.find(({ label }) => label === roomLabel);
       const carpet = room?.hasCarpet ? corrections[0] : undefined;
       const heightMm = getFloorHeightMm(movements, node) - getFloorHeightMm(movements, reference);
       return createReading(
