@@ -20,11 +20,18 @@ describe('a tapped outline', () => {
     const editor = new TestEditor([]);
     tapVertices(editor, [1, 1], [9, 1.15], [8.9, 7], [1.2, 7.1], [1.1, 0.9]);
     expect(editor.getOutline()).toEqual([
-      [1, 1],
-      [9, 1],
-      [9, 7],
-      [1, 7],
+      [0, 0],
+      [8, 0],
+      [8, 6],
+      [0, 6],
     ]);
+  });
+
+  it('keeps its position around existing markup', () => {
+    const editor = new TestEditor([]);
+    editor.selectTool('symbol').tapAt(6, 2);
+    tapVertices(editor.selectTool('outline'), [1, 1], [9, 1], [9, 7], [1, 1]);
+    expect(editor.getOutline()[0]).toEqual([1, 1]);
   });
 
   it('turns at a right angle from a slanted wall', () => {

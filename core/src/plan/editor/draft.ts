@@ -1,11 +1,11 @@
 import { LIMITS } from '../../api/limits';
-import { addPoints, getDistance, scalePoint } from '../../geometry/point';
+import { addPoints, getDistance, scalePoint, subtractPoints } from '../../geometry/point';
 import { isSimplePolygon, listPolylineSegments } from '../../geometry/polygon';
 import { areSegmentsIntersecting, isPointOnSegment, type Segment } from '../../geometry/segment';
 import type { Point } from '../../records/fields';
 import type { Plan } from '../../records/plan';
 import { getNewOutlineFields } from '../../underlay/attachUnderlay';
-import { createPlanItem } from '../drawing';
+import { createPlanItem, type PlanDrawing } from '../drawing';
 import { CROSSING_WALLS_ERROR, findExtentError, findPolygonError } from '../edits/validation';
 import { arePointsCoincident } from '../segments';
 import { type Snap, SNAP_RADIUS_PX } from '../snapping';
@@ -51,6 +51,13 @@ function isAxisAligned({ start, end }: Segment): boolean {
   return arePointsCoincident(corner, start) || arePointsCoincident(corner, end);
 }
 
+/** Moves the first vertex to the origin of the elevation grid, unless the outline was drawn around something. */
+function alignWithGrid(points: Point[], { plan, planItems, photoPins }: PlanDrawing): Point[] {
+  const [first] = points;
+  if (!first || plan.underlay || planItems.length + photoPins.length > 0) return points;
+  return points.map((point) => subtractPoints(point, first));
+}
+
 function savePolygon(
   state: PlanEditorState,
   points: Point[],
@@ -65,7 +72,7 @@ function savePolygon(
       context,
       createPlanItem(content.survey, createId(), { kind: 'room', points }),
     );
-  const outline = points.map((point) => ({ ...point, id: createId() }));
+  const outline = alignWithGrid(points, content).map((point) => ({ ...point, id: createId() }));
   return {
     state: { ...clearDraft(state), tool: 'select' },
     edit: [{ ...content.plan, ...getNewOutlineFields(content.plan), outline }],
@@ -146,7 +153,7 @@ export function addDraftPoint(
   };
 }
 
-/** A typed outline starts at the plan's origin, so that the elevation grid lines up with its walls. */
+/** Without a tapped vertex, the first wall starts at the plan's origin. */
 export function addDraftWall(
   state: PlanEditorState,
   direction: WallDirection,

@@ -7,7 +7,7 @@ import type { PlanDrawing } from '../drawing';
 import { completeDraft } from '../editor/draft';
 import { findSelectedElement } from '../editor/selection';
 import type { PlanEditorState } from '../editor/types';
-import { drawDimensions, layOutDimensions } from './dimensionsScene';
+import { drawDimensions, layOutDimensions, listPlanDimensions } from './dimensionsScene';
 import { buildDoorsScene } from './doorsScene';
 import { getLabelGroupId } from './labelLayout';
 import { OUTLINE_WIDTH_PX } from './outlineScene';
@@ -33,7 +33,9 @@ function buildLengthsScene(
   walls: readonly Segment[],
   { drawing, viewport, units }: PlanSceneInput,
 ): Scene {
-  return drawing.plan.isScaled ? drawDimensions(layOutDimensions(walls, viewport, units)) : [];
+  if (!drawing.plan.isScaled || walls.length === 0) return [];
+  const obstacles = listPlanDimensions(drawing.plan, viewport, units).map(({ bounds }) => bounds);
+  return drawDimensions(layOutDimensions(walls, viewport, units, obstacles));
 }
 
 function buildDraftScene({ draftPoints, preview }: PlanEditorState, input: PlanSceneInput): Scene {

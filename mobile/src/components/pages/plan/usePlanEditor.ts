@@ -49,7 +49,7 @@ export function usePlanEditor(): PlanEditor {
 
     stateRef.current = result.state;
     setState(result.state);
-    if (result.prompt) setSheetName(result.prompt);
+    setSheetName(result.prompt);
     if (result.error !== undefined) {
       haptics.signalError();
       showErrorToast(result.error);
