@@ -23,7 +23,7 @@ import { EMAIL_INPUT_PROPS, FormTextField } from '../../common/FormTextField';
 import { SelectField } from '../../common/SelectField';
 import { Screen } from '../../layout/Screen';
 import { LocationField } from '../location/LocationField';
-import { DiscardGuard } from './DiscardGuard';
+import { DiscardGuard } from '../../layout/DiscardGuard';
 
 export function ProjectFormPage({
   projectId,

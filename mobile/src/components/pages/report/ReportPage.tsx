@@ -15,6 +15,7 @@ import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
 import { ProgressBar } from '../../common/ProgressBar';
 import { RowGroup } from '../../common/RowGroup';
+import { DiscardGuard } from '../../layout/DiscardGuard';
 import { Screen } from '../../layout/Screen';
 import { ScrollContent } from '../../layout/ScrollContent';
 import { MessageRow } from './MessageRow';
@@ -146,6 +147,7 @@ export function ReportPage({ content }: { content: ProjectContent }): ReactEleme
         )}
       </ScrollContent>
       <StatusPanel>{renderStatus()}</StatusPanel>
+      <DiscardGuard hasChanges={!generatedReport && choices.message.trim() !== ''} />
       {state.status === 'imagesMissing' && (
         <MissingImagesSheet
           images={state.images}

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmSheet } from '../../common/ConfirmSheet';
+import { ConfirmSheet } from '../common/ConfirmSheet';
 
 /** Asks before the screen is left while it has unsaved changes. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
