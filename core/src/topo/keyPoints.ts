@@ -1,6 +1,8 @@
 import type { NodeElevation } from '../elevations/computeElevations';
 import type { Bounds } from '../geometry/bounds';
+import { isPointInPolygon } from '../geometry/polygon';
 import type { UnitSystem } from '../records/company';
+import type { Point } from '../records/fields';
 import type { Scene } from '../scene/primitives';
 import { convertToScreen, type Viewport } from '../scene/viewport';
 import { PALETTE } from '../theme/palette';
@@ -16,6 +18,8 @@ import {
 } from './markers';
 import type { Topo } from './surveyTopo';
 import { MIN_TOPO_READING_COUNT } from './topoMap';
+
+const WALL_PROXIMITY_M = 0.3;
 
 /** A part of the drawing, with the screen areas that later labels must leave free. */
 export interface Annotation {
@@ -51,6 +55,11 @@ function listKeyPoints({ kind, points, high, low }: Topo, units: UnitSystem): Ke
   ];
 }
 
+/** A callout below such a point covers none of the map. */
+function isOnBottomWall({ x, y }: Point, outline: readonly Point[]): boolean {
+  return !isPointInPolygon({ x, y: y + WALL_PROXIMITY_M }, outline);
+}
+
 /** Marks the reference and the extremes, or every point when they are too few for a map. */
 export function annotateKeyPoints(
   topo: Topo,
@@ -62,6 +71,7 @@ export function annotateKeyPoints(
     anchor: convertToScreen(point, viewport),
     fontSize,
     color: PALETTE.text,
+    prefersBelow: isOnBottomWall(point, topo.content.plan.outline),
   }));
   const scene = callouts.map(({ anchor, color }) => buildPointMarker(anchor, color));
   const obstacles = callouts.map(({ anchor }) => getMarkerBounds(anchor, POINT_MARKER_RADIUS_PX));

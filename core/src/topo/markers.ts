@@ -49,11 +49,13 @@ export interface Callout {
   anchor: Point;
   fontSize: number;
   color: string;
+  /** Tries the position below the anchor first. */
+  prefersBelow?: boolean;
 }
 
-/** Returns the bounds of `callout` above its anchor, or below it when that position is not free. */
+/** Returns the bounds of `callout` at the first free position above or below its anchor. */
 export function layOutCallout(
-  { text, anchor, fontSize }: Callout,
+  { text, anchor, fontSize, prefersBelow }: Callout,
   size: Size,
   obstacles: readonly Bounds[] = [],
 ): Bounds {
@@ -69,9 +71,9 @@ export function layOutCallout(
     bounds.minY >= 0 &&
     bounds.maxY <= size.heightPx &&
     !obstacles.some((obstacle) => areBoundsOverlapping(bounds, obstacle));
-  const stepPx = CALLOUT_GAP_PX + fontSize * 0.7;
-  const candidates = [-stepPx, stepPx, -2 * stepPx, 2 * stepPx].map(getBoundsAt);
-  return candidates.find(isFree) ?? getBoundsAt(-stepPx);
+  const stepPx = (CALLOUT_GAP_PX + fontSize * 0.7) * (prefersBelow ? 1 : -1);
+  const candidates = [stepPx, -stepPx, 2 * stepPx, -2 * stepPx].map(getBoundsAt);
+  return candidates.find(isFree) ?? getBoundsAt(stepPx);
 }
 
 export function buildCallout({ text, fontSize, color }: Callout, bounds: Bounds): Primitive[] {

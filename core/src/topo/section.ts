@@ -8,7 +8,7 @@ import { readTopoSpot } from './spot';
 import type { Topo } from './surveyTopo';
 
 // A reading farther to the side would count the floor's cross slope as a departure.
-const MAX_SIDE_OFFSET_M = 0.2;
+const MAX_SIDE_OFFSET_M = 0.35;
 
 export interface SectionReading extends ChartPoint {
   elevation: NodeElevation;

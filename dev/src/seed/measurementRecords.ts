@@ -17,7 +17,7 @@ import {
   type SyncedRecord,
   type WallProfile,
 } from '@levelmark/core';
-import { sumBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 
 import { convertFromFeet } from './drawingRecords';
 import type { FloorMovement, HouseDefinition, SurveyDefinition } from './houseDefinition';
@@ -29,24 +29,39 @@ function getFloorHeightMm(movements: readonly FloorMovement[], point: Point): nu
   });
 }
 
+/** Adds up the change of each survey, to 0.1 in, so that a point that barely moved keeps its value. */
+function getElevationMm(
+  surveys: readonly SurveyDefinition[],
+  point: Point,
+  reference: Point,
+): number {
+  const heightsMm = surveys.map(
+    ({ movements }) => getFloorHeightMm(movements, point) - getFloorHeightMm(movements, reference),
+  );
+  const changesMm = heightsMm.map((heightMm, index) =>
+    roundElevationMm(heightMm - (heightsMm[index - 1] ?? 0), 'imperial'),
+  );
+  return roundElevationMm(sum(changesMm), 'imperial');
+}
+
 function buildReadings(
   house: HouseDefinition,
-  { movements }: SurveyDefinition,
+  definition: SurveyDefinition,
   { survey, plan, planItems, corrections }: SurveyContent,
 ): Reading[] {
-  if (!house.reference || movements.length === 0) return [];
+  if (!house.reference || definition.movements.length === 0) return [];
   const reference = createPositionNode(convertFromFeet(house.reference.position));
+  const surveysSoFar = house.surveys.slice(0, house.surveys.indexOf(definition) + 1);
   return listGridNodes(plan.outline, survey.gridSpacingM)
     .filter(({ nodeId }) => nodeId !== reference.nodeId)
     .map((node) => {
       const roomLabel = findRoomAt(node, planItems)?.label;
       const room = house.rooms.find(({ label }) => label === roomLabel);
       const carpet = room?.hasCarpet ? corrections[0] : undefined;
-      const heightMm = getFloorHeightMm(movements, node) - getFloorHeightMm(movements, reference);
       return createReading(
         survey,
         node,
-        roundElevationMm(heightMm + (carpet?.offsetMm ?? 0), 'imperial'),
+        getElevationMm(surveysSoFar, node, reference) + (carpet?.offsetMm ?? 0),
         carpet?.id,
       );
     });

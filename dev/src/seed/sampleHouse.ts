@@ -67,7 +67,7 @@ export const SAMPLE_HOUSE: HouseDefinition = {
       status: 'complete',
       movements: [
         { center: [42, 0], radiusFt: 21, heightIn: -1.3 },
-        { center: [1, 48], radiusFt: 16, heightIn: 0.55 },
+        { center: [1, 48], radiusFt: 16, heightIn: 0.52 },
         { center: [0, 0], radiusFt: 13, heightIn: -0.35 },
       ],
       crackWidthsIn: [1 / 16, 1 / 32],
@@ -85,7 +85,7 @@ export const SAMPLE_HOUSE: HouseDefinition = {
       status: 'draft',
       movements: [
         { center: [42, 0], radiusFt: 21, heightIn: -1.82 },
-        { center: [1, 48], radiusFt: 16, heightIn: 0.71 },
+        { center: [1, 48], radiusFt: 16, heightIn: 0.7 },
         { center: [0, 0], radiusFt: 13, heightIn: -0.37 },
       ],
       crackWidthsIn: [3 / 16, 1 / 8],

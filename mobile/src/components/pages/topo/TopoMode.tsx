@@ -45,6 +45,7 @@ export function TopoMode(): ReactElement {
   const { readingCount } = useMemo(() => summarizeSurvey(content, units), [content, units]);
   const sectionTool = useSectionTool(surveyTopo);
 
+  const topo = comparison?.[view] ?? comparison?.later ?? surveyTopo;
   const hasCanvas = surveyTopo.map !== undefined || comparison !== undefined;
   const chooseEarlierSurvey = (): void => setOpenSheet('earlierSurvey');
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -52,6 +53,12 @@ export function TopoMode(): ReactElement {
     setView('change');
     if (earlierSurveys.length === 1) setEarlierSurveyId(earlierSurveys[0]?.survey.id);
     else chooseEarlierSurvey();
+  };
+
+  const formatSubtitle = (): string => {
+    const date = formatCalendarDate(topo.content.survey.date);
+    if (!comparison) return `${date} · ${formatCount(readingCount, 'reading')}`;
+    return topo.kind === 'change' ? formatComparisonPeriod(comparison) : `Elevations on ${date}`;
   };
 
   const renderPanel = (): ReactElement => {
@@ -82,11 +89,7 @@ export function TopoMode(): ReactElement {
 
   return (
     <WorkspaceLayout
-      subtitle={
-        comparison
-          ? formatComparisonPeriod(comparison)
-          : `${formatCalendarDate(content.survey.date)} · ${formatCount(readingCount, 'reading')}`
-      }
+      subtitle={formatSubtitle()}
       headerActions={
         hasCanvas && (
           <IconButton icon="layers-outline" label="Layers" onPress={() => setOpenSheet('layers')} />
@@ -96,7 +99,7 @@ export function TopoMode(): ReactElement {
     >
       {hasCanvas ? (
         <TopoCanvas
-          topo={comparison?.[view] ?? comparison?.later ?? surveyTopo}
+          topo={topo}
           layers={layers}
           sectionTool={comparison ? undefined : sectionTool}
         />
