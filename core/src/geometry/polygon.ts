@@ -43,7 +43,7 @@ export function getDistanceToBoundary(point: Point, polygon: readonly Point[]): 
   return Math.min(...listPolygonEdges(polygon).map((edge) => getDistanceToSegment(point, edge)));
 }
 
-export function isPointOnBoundary(point: Point, polygon: readonly Point[]): boolean {
+function isPointOnBoundary(point: Point, polygon: readonly Point[]): boolean {
   return getDistanceToBoundary(point, polygon) <= BOUNDARY_TOLERANCE_M;
 }
 

@@ -10,7 +10,7 @@ import { formatCrackWidth } from '../units/crackWidth';
 import { formatLength } from '../units/format';
 import { filterItemsByKind } from './drawing';
 
-export interface EarlierCrackWidth {
+interface EarlierCrackWidth {
   surveyId: string;
   date: number;
   widthMm: number;

@@ -8,7 +8,7 @@ import { convertToScreen, type Viewport } from '../../scene/viewport';
 import { PALETTE } from '../../theme/palette';
 import { filterItemsByKind, getItemPosition } from '../drawing';
 import { getLeftNormal, getMidpoint } from '../segments';
-import { type ItemLabel, layOutLabels } from './labelLayout';
+import type { ItemLabel } from './labelLayout';
 import { convertAllToScreen } from './screenPoints';
 
 const LABEL_OFFSETS_PX = [-16, 16, -28, 28];
@@ -72,11 +72,4 @@ export function listCrackLabels(planItems: readonly PlanItem[], viewport: Viewpo
     centers: listLabelCenters(listCrackScreenPoints(crack, viewport)),
     style: LABEL_STYLE,
   }));
-}
-
-export function buildCracksScene(planItems: readonly PlanItem[], viewport: Viewport): Scene {
-  return [
-    ...buildCrackLinesScene(planItems, viewport),
-    ...layOutLabels(listCrackLabels(planItems, viewport)),
-  ];
 }

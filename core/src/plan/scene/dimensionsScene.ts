@@ -149,7 +149,3 @@ export function drawDimensions(dimensions: readonly Dimension<Segment>[]): Scene
     ...dimensions.map(buildLabel),
   ];
 }
-
-export function buildDimensionsScene(plan: Plan, viewport: Viewport, units: UnitSystem): Scene {
-  return drawDimensions(listPlanDimensions(plan, viewport, units));
-}

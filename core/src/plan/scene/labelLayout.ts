@@ -18,7 +18,7 @@ export function getLabelGroupId(itemId: string): string {
   return `${itemId}_label`;
 }
 
-export function getCenteredBounds({ x, y }: Point, { widthPx, heightPx }: Size): Bounds {
+function getCenteredBounds({ x, y }: Point, { widthPx, heightPx }: Size): Bounds {
   return {
     minX: x - widthPx / 2,
     minY: y - heightPx / 2,

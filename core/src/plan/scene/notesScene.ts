@@ -4,13 +4,7 @@ import type { Scene } from '../../scene/primitives';
 import { convertToScreen, type Viewport } from '../../scene/viewport';
 import { PALETTE } from '../../theme/palette';
 import { filterItemsByKind, getItemPosition } from '../drawing';
-import {
-  estimateLinesSize,
-  type ItemLabel,
-  layOutLabels,
-  listCentersAround,
-  wrapText,
-} from './labelLayout';
+import { estimateLinesSize, type ItemLabel, listCentersAround, wrapText } from './labelLayout';
 import { buildTranslation, MARKER_RADIUS_PX } from './markersScene';
 
 const MAX_LINE_WIDTH_PX = 130;
@@ -56,11 +50,4 @@ export function listNoteLabels(planItems: readonly PlanItem[], viewport: Viewpor
     const centers = listCentersAround(anchor, size, MARKER_RADIUS_PX + 1);
     return { itemId: note.id, lines, centers, style: LABEL_STYLE };
   });
-}
-
-export function buildNotesScene(planItems: readonly PlanItem[], viewport: Viewport): Scene {
-  return [
-    ...buildNoteIconsScene(planItems, viewport),
-    ...layOutLabels(listNoteLabels(planItems, viewport)),
-  ];
 }

@@ -38,6 +38,10 @@ export function EditorCanvas({
     );
   const openNorthSheet = (): void => setSheetName('north');
 
+  // Above the keypad on a small phone, the hint would cover the first wall's dimension.
+  const keypadHint =
+    state.draftPoints.length < 2 ? 'Type a length, then tap its direction' : undefined;
+
   const actions = (
     <>
       <IconButton
@@ -66,9 +70,7 @@ export function EditorCanvas({
     <PlanCanvas
       controller={canvas}
       bounds={getEditorBounds(content, state.draftPoints)}
-      hint={
-        isTyping ? 'Type a length, then tap its direction' : getPlanToolHint(state, content.plan)
-      }
+      hint={isTyping ? keypadHint : getPlanToolHint(state, content.plan)}
       hasDotGrid
       actions={actions}
       onTap={handleTap}
