@@ -4,6 +4,7 @@ const FIREBASE_PLUGINS = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
   './plugins/withFirebaseConfigure.cjs',
+  './plugins/withCrashlyticsPlist.cjs',
 ];
 
 /** Adds Crashlytics to app.json when the environment names a Firebase file. */

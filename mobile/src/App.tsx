@@ -2,9 +2,10 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
 import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
+import { memoize } from 'es-toolkit';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -29,13 +30,17 @@ const FONT_SOURCES = {
   [FONTS.bold]: Roboto_700Bold,
 };
 
+// Android remounts the root, in the same JavaScript runtime, whenever it recreates the activity.
+// A second set of services would share its storage with the transfers that the first still runs.
+const getAppServices = memoize(createAppServices, { getCacheKey: ({ adapters }) => adapters });
+
 interface AppProps extends ApiConnection {
   adapters: Adapters;
 }
 
 export function App(props: AppProps): ReactElement {
   const { adapters } = props;
-  const [services] = useState(() => createAppServices(props));
+  const services = getAppServices(props);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
 
   return (

@@ -54,6 +54,7 @@ export async function checkPrebuild(): Promise<void> {
     await readProjectFile('ios/Levelmark/AppDelegate.swift'),
     /import FirebaseCore.*FirebaseApp\.configure\(\)/s,
   );
+  assert.match(await readProjectFile('ios/GoogleService-Info.plist'), /<plist/);
   assert.match(await readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=/m);
   assert.deepEqual(
     listMatches(await readProjectFile('ios/Levelmark/Info.plist'), /NS(\w+)UsageDescription/g),

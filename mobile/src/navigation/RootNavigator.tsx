@@ -24,6 +24,8 @@ import type { RootStackParamList } from './types';
 
 // The back swipe of iOS would take over a drag on a canvas.
 const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false };
+// From iOS 26 the back swipe starts anywhere, and would take over a swipe to the previous photo.
+const GALLERY_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -40,7 +42,11 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
-            <Stack.Screen name="PhotosAndCracks" component={PhotosAndCracksScreen} />
+            <Stack.Screen
+              name="PhotosAndCracks"
+              component={PhotosAndCracksScreen}
+              options={GALLERY_SCREEN_OPTIONS}
+            />
             <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen name="Sync" component={SyncScreen} />

@@ -8,7 +8,7 @@ import { IconButton } from '../common/IconButton';
 import { CanvasGestures } from './CanvasGestures';
 import { CanvasHint } from './CanvasHint';
 import { CanvasLayer } from './CanvasLayer';
-import type { CanvasTransform } from './canvasTransform';
+import { type CanvasTransform, getInverseStyle, getTransformStyle } from './canvasTransform';
 import type { CanvasController } from './useCanvasController';
 import { type PointerHandlers, usePointerDispatcher } from './usePointerDispatcher';
 
@@ -48,17 +48,8 @@ export function PlanCanvas({
 
   // The outer view applies the live transform, and the inner view inverts the one that the layers
   // were drawn for. The inverse changes in the same commit as the layers, so nothing jumps.
-  const liveStyle = useAnimatedStyle(() => {
-    const { originXPx, originYPx, pxPerM } = liveTransform.get();
-    return { transform: [{ translateX: originXPx }, { translateY: originYPx }, { scale: pxPerM }] };
-  });
-  const inverseStyle = {
-    transform: [
-      { scale: 1 / viewport.pxPerM },
-      { translateX: -viewport.originXPx },
-      { translateY: -viewport.originYPx },
-    ],
-  };
+  const liveStyle = useAnimatedStyle(() => getTransformStyle(liveTransform.get()));
+  const inverseStyle = getInverseStyle(viewport);
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     if (layout.width === 0 || layout.height === 0) return;

@@ -1,4 +1,11 @@
 import { MAX_PX_PER_M, MIN_PX_PER_M, type Point, type Viewport } from '@levelmark/core';
+import type { ViewStyle } from 'react-native';
+
+// Android draws nothing for a transform whose determinant is below 0.00001. The styles below
+// therefore scale relative to the middle of the zoom range, and avoid `scale`, which includes z.
+const BASE_PX_PER_M = 32;
+
+type TransformStyle = Pick<ViewStyle, 'transform'>;
 
 export type CanvasTransform = Pick<Viewport, 'pxPerM' | 'originXPx' | 'originYPx'>;
 
@@ -28,5 +35,35 @@ export function scaleTransform(
     pxPerM,
     originXPx: focalPoint.x + (transform.originXPx - focalPoint.x) * ratio,
     originYPx: focalPoint.y + (transform.originYPx - focalPoint.y) * ratio,
+  };
+}
+
+/** Inside a view of this style, a view of `getInverseStyle(transform)` appears untransformed. */
+export function getTransformStyle({
+  originXPx,
+  originYPx,
+  pxPerM,
+}: CanvasTransform): TransformStyle {
+  'worklet';
+  const scale = pxPerM / BASE_PX_PER_M;
+  return {
+    transform: [
+      { translateX: originXPx },
+      { translateY: originYPx },
+      { scaleX: scale },
+      { scaleY: scale },
+    ],
+  };
+}
+
+export function getInverseStyle({ originXPx, originYPx, pxPerM }: CanvasTransform): TransformStyle {
+  const scale = BASE_PX_PER_M / pxPerM;
+  return {
+    transform: [
+      { scaleX: scale },
+      { scaleY: scale },
+      { translateX: -originXPx },
+      { translateY: -originYPx },
+    ],
   };
 }

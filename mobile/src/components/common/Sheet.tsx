@@ -7,6 +7,7 @@ import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useBackButton } from '../layout/useBackButton';
@@ -39,6 +40,8 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  // BottomSheet keeps the callback that it had when its closing animation started.
+  const handleClose = useLatestCallback(onClose);
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -55,7 +58,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           keyboardBlurBehavior="restore"
           topInset={insets.top + SPACING.xl}
           backdropComponent={SheetBackdrop}
-          onClose={onClose}
+          onClose={handleClose}
           style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
           backgroundStyle={styles.background}
           handleStyle={styles.handle}

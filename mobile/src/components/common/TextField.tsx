@@ -34,6 +34,8 @@ export function TextField({
       <Input
         aria-label={label}
         placeholderTextColor={COLORS.secondaryText}
+        // iOS moves a multiline field above the keyboard only if the field itself does not scroll.
+        scrollEnabled={false}
         {...inputProps}
         value={draft.text}
         onChangeText={(text) => {
@@ -65,5 +67,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, maxHeight: 176, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
 });

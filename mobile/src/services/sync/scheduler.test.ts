@@ -46,6 +46,18 @@ test('syncs only once in the background', async () => {
   expect(api.requestLog).toHaveLength(1);
 });
 
+test('resumes its interval when it is restarted after a stop in the background', async () => {
+  const { scheduler } = phone.getSession();
+  phone.adapters.foregroundMonitor.setState(false);
+  scheduler.stop();
+  phone.adapters.foregroundMonitor.setState(true);
+  scheduler.start();
+  await vi.advanceTimersByTimeAsync(0);
+  api.requestLog.length = 0;
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(api.requestLog).toHaveLength(1);
+});
+
 test('doubles the delay after each refusal', async () => {
   api.switches.refusal = { code: 'service_unavailable' };
   await phone.getSession().scheduler.syncNow();

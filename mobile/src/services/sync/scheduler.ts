@@ -104,6 +104,8 @@ export function createSyncScheduler(
     start() {
       if (isStarted) return;
       isStarted = true;
+      // The app can have returned to the foreground while nothing was subscribed.
+      isForeground = true;
       subscriptions = [
         adapters.networkMonitor.subscribe(handleNetworkChange),
         adapters.foregroundMonitor.subscribe(handleForegroundChange),

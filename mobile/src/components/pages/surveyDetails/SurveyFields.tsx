@@ -57,7 +57,8 @@ export function SurveyFields({ survey, onChange, onRenameArea }: SurveyFieldsPro
           icon="calendar-outline"
           title="Date"
           value={formatCalendarDate(survey.date)}
-          onPress={() => setOpenField('date')}
+          // The inline calendar of iOS has no Cancel button.
+          onPress={() => setOpenField(openField === 'date' ? undefined : 'date')}
         />
         <ListRow
           icon="floor-plan"
