@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/common/Icon';
+import { usePhotoRecovery } from '../components/pages/photos/usePhotoRecovery';
 import { COLORS, FONTS, SPACING } from '../constants/theme';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
@@ -24,6 +25,7 @@ function createIconOptions(icon: IconName, focusedIcon: IconName): BottomTabNavi
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
+  usePhotoRecovery();
   return (
     <Tabs.Navigator
       screenOptions={{

@@ -6,16 +6,14 @@ import {
   PHOTO_LIMIT_MESSAGE,
   type PhotoPin,
 } from '@levelmark/core';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useAdapters } from '../../../services/adapters/AdaptersContext';
 import { useMediaService } from '../../../services/hooks';
+import { pickPinPhotos } from '../../../services/media/photoRecovery';
 import { reportError } from '../../../services/reportError';
 import { useWorkspace } from '../workspace/useWorkspace';
-
-/** Android can end the app while a picker is open. This key names the pin that its result is for. */
-const PICKER_PIN_ID_KEY = 'pickerPinId';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -65,26 +63,14 @@ export function usePhotoImport(pin: PhotoPin): PhotoImport {
     }
   });
 
-  useEffect(() => {
-    const recoverPhotos = async (): Promise<void> => {
-      if ((await keyValueStore.getItem(PICKER_PIN_ID_KEY)) !== pin.id) return;
-      await keyValueStore.removeItem(PICKER_PIN_ID_KEY);
-      await importPhotos(await imagePicker.recoverPhotos());
-    };
-    recoverPhotos().catch((error: unknown) => reportError(crashReporter, 'recoverPhotos', error));
-  }, [pin.id, keyValueStore, imagePicker, importPhotos, crashReporter]);
-
   const pickPhotos = async (source: PhotoSource): Promise<void> => {
     const isDenied = source === 'camera' && !(await cameraPermission.requestAccess());
     setIsCameraDenied(isDenied);
     if (isDenied) return;
-    await keyValueStore.setItem(PICKER_PIN_ID_KEY, pin.id);
-    await importPhotos(
-      await (source === 'camera'
-        ? imagePicker.takePhoto()
-        : imagePicker.pickPhotos(remainingCount)),
+    const uris = await pickPinPhotos(keyValueStore, pin, () =>
+      source === 'camera' ? imagePicker.takePhoto() : imagePicker.pickPhotos(remainingCount),
     );
-    await keyValueStore.removeItem(PICKER_PIN_ID_KEY);
+    await importPhotos(uris);
   };
 
   const addPhotos = (source: PhotoSource): void => {

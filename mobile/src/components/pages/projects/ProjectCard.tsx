@@ -52,7 +52,7 @@ export const ProjectCard = memo(function ProjectCard({
         </AppText>
         <View style={styles.status}>
           <AppText variant="caption">{describeLatestSurvey(surveys.at(-1), content)}</AppText>
-          <SyncBadge syncState={syncState} />
+          <SyncBadge projectId={project.id} syncState={syncState} />
         </View>
       </View>
     </Card>

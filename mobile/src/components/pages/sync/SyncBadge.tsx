@@ -1,7 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { ProjectSyncState } from '../../../services/hooks';
 import { Chip } from '../../common/Chip';
+import { Touchable } from '../../common/Touchable';
+
+// Extends the chip to the height of a touch target.
+const HIT_SLOP = 10;
 
 const CHIP_PROPS: Record<ProjectSyncState, ComponentProps<typeof Chip>> = {
   synced: { label: 'Synced', tone: 'success', icon: 'cloud-check-outline' },
@@ -9,6 +14,23 @@ const CHIP_PROPS: Record<ProjectSyncState, ComponentProps<typeof Chip>> = {
   conflict: { label: 'Conflict', tone: 'danger', icon: 'alert-circle-outline' },
 };
 
-export function SyncBadge({ syncState }: { syncState: ProjectSyncState }): ReactElement {
-  return <Chip {...CHIP_PROPS[syncState]} />;
+interface SyncBadgeProps {
+  projectId: string;
+  syncState: ProjectSyncState;
+}
+
+/** The Conflict badge links to the project's conflicts. */
+export function SyncBadge({ projectId, syncState }: SyncBadgeProps): ReactElement {
+  const navigation = useNavigation();
+  const chip = <Chip {...CHIP_PROPS[syncState]} />;
+  if (syncState !== 'conflict') return chip;
+  return (
+    <Touchable
+      role="link"
+      hitSlop={HIT_SLOP}
+      onPress={() => navigation.navigate('Conflicts', { projectId })}
+    >
+      {chip}
+    </Touchable>
+  );
 }
