@@ -111,7 +111,9 @@ export function findReportChoicesProblem(
   const options = listReportSectionOptions(content, choices).filter(
     ({ isRequired }) => !isRequired,
   );
-  if (options.every(({ unavailableReason }) => unavailableReason !== undefined)) {
+  // Site conditions are fetched automatically, so an empty survey can have them.
+  const surveyOptions = options.filter(({ section }) => section !== 'siteConditions');
+  if (surveyOptions.every(({ unavailableReason }) => unavailableReason !== undefined)) {
     return 'There is nothing to report yet. Open the survey and draw its outline first.';
   }
   return options.some(({ isIncluded }) => isIncluded) ? null : 'Turn on at least one section.';

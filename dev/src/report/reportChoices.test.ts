@@ -50,6 +50,11 @@ describe('report choices', () => {
     ]);
   });
 
+  it('need more than site conditions', () => {
+    const siteContent = { ...emptyContent, siteConditions: content.siteConditions };
+    expect(findReportChoicesProblem(siteContent, choices)).toContain('nothing to report yet');
+  });
+
   it('need a survey', () => {
     expect(findReportChoicesProblem(content, { ...choices, surveyIds: [] })).toBe(
       'Choose at least one survey.',

@@ -76,3 +76,12 @@ it('previews the branding as one cover page', () => {
   expect(html.match(/class="page"/g)).toHaveLength(1);
   expect(html).toContain('Example Foundation Repair');
 });
+
+it('prints the photos of a survey that has no outline', () => {
+  const surveys = input.content.surveys.map((survey) => ({
+    ...survey,
+    plan: { ...survey.plan, outline: [] },
+  }));
+  const { html } = buildReportDocument({ ...input, content: { ...input.content, surveys } });
+  expect(html.match(/data:image\/jpeg/g)).toHaveLength(7);
+});

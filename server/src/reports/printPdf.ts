@@ -4,14 +4,17 @@ import { createRequire } from 'node:module';
 import { withTimeout } from 'es-toolkit';
 
 const PRINT_TIMEOUT_MS = 60_000;
-const FONT_STYLES_BY_WEIGHT = { 400: '400Regular', 500: '500Medium', 700: '700Bold' };
+
+const require = createRequire(import.meta.url);
+const FONT_PATHS_BY_WEIGHT = {
+  400: require.resolve('@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf'),
+  500: require.resolve('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf'),
+  700: require.resolve('@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf'),
+};
 
 /** Inlines the app's font, so that a report does not depend on the fonts installed on the server. */
 async function buildFontStylesheet(): Promise<string> {
-  const rules = Object.entries(FONT_STYLES_BY_WEIGHT).map(async ([weight, style]) => {
-    const path = createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/roboto/${style}/Roboto_${style}.ttf`,
-    );
+  const rules = Object.entries(FONT_PATHS_BY_WEIGHT).map(async ([weight, path]) => {
     return `@font-face { font-family: Roboto; font-weight: ${weight}; src: url(data:font/ttf;base64,${await readFile(path, 'base64')}); }`;
   });
   return `<style>${(await Promise.all(rules)).join('')}</style>`;

@@ -31,7 +31,7 @@ const MIN_SUMMARY_HEIGHT_PX = 260;
 const PAGE_NUMBER_WIDTH_PX = 32;
 const DETAIL_STYLE: TextStyle = { ...TEXT_STYLES.figure, fontSizePx: 15 };
 
-export interface ContentsEntry {
+interface ContentsEntry {
   title: string;
   pageNumber: number;
 }
