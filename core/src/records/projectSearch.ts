@@ -15,9 +15,9 @@ export function normalizeSearchText(text: string): string {
 }
 
 function getSearchText(project: Project): string {
-  const searchText =
-    searchTextsByProject.get(project) ??
-    normalizeSearchText(`${project.clientName} ${project.address}`);
+  const cachedText = searchTextsByProject.get(project);
+  if (cachedText !== undefined) return cachedText;
+  const searchText = normalizeSearchText(`${project.clientName} ${project.address}`);
   searchTextsByProject.set(project, searchText);
   return searchText;
 }
@@ -25,5 +25,10 @@ function getSearchText(project: Project): string {
 /** Matches a project whose client name and address together hold every word of `query`. */
 export function createProjectMatcher(query: string): (project: Project) => boolean {
   const words = normalizeSearchText(query).match(/\S+/g) ?? [];
-  return (project) => words.every((word) => getSearchText(project).includes(word));
+  return (project) => {
+    // Without a query, the list opens without normalizing any text.
+    if (words.length === 0) return true;
+    const searchText = getSearchText(project);
+    return words.every((word) => searchText.includes(word));
+  };
 }

@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { parseCoordinates } from './parseCoordinates';
@@ -31,4 +32,21 @@ it.each([
   ['https://maps.app.goo.gl/abc', 'no coordinates'],
 ])('rejects %j', (text, message) => {
   expect(parseCoordinates(text).error).toContain(message);
+});
+
+it('returns an error or a position on Earth for any text', async () => {
+  const token = fc.oneof(
+    fc.integer({ min: -200, max: 200 }),
+    fc.double(),
+    fc.constantFrom(', ', ' ', '°', "'", '"', 'N', 'W', '.', 'geo:', 'https://example.com/@', '%'),
+    fc.string({ unit: 'binary', maxLength: 2 }),
+  );
+  const property = fc.asyncProperty(fc.array(token), (tokens) => {
+    const result = parseCoordinates(tokens.join(''));
+    return (
+      'error' in result ||
+      (Math.abs(result.coordinates.lat) <= 90 && Math.abs(result.coordinates.lng) <= 180)
+    );
+  });
+  await fc.assert(property, { seed: 11, numRuns: 5000 });
 });

@@ -1,6 +1,10 @@
 import { callRoute, prepareRouteInputs, ROUTE_ACCESS } from '@levelmark/dev/testing/routeTable';
 import { test } from '@levelmark/dev/testing/serverTest';
+import { createTestCompany } from '@levelmark/dev/testing/testCompany';
 import { expect } from 'vitest';
+
+/** The routes whose input is valid only once. */
+const SINGLE_USE_ROUTES = ['POST /auth/set-password', 'POST /company/members'];
 
 function getExpectedOutcomes({ access, isScoped }) {
   const staffOutcome = access === 'admin' ? 'forbidden' : 'allowed';
@@ -14,10 +18,6 @@ function getExpectedOutcomes({ access, isScoped }) {
   };
 }
 
-const CASES = Object.entries(ROUTE_ACCESS).flatMap(([route, rule]) =>
-  Object.entries(getExpectedOutcomes(rule)).map(([caller, outcome]) => [route, caller, outcome]),
-);
-
 test('the access table lists every route', ({ server }) => {
   const routes = Object.entries(server.server.swagger().paths).flatMap(([path, operations]) =>
     Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),
@@ -25,21 +25,25 @@ test('the access table lists every route', ({ server }) => {
   expect(Object.keys(ROUTE_ACCESS).sort()).toEqual(routes.sort());
 });
 
-test.for(CASES)(
-  '%s as %s is %s',
-  async ([route, caller, expectedOutcome], { server, clients, otherCompanyAdmin }) => {
-    const inputs = await prepareRouteInputs(clients);
-    if (caller === 'inactiveMember')
-      await clients.admin.request('PATCH', `/company/members/${clients.field.member.id}`, {
-        active: false,
-      });
-    const client = { ...clients, inactiveMember: clients.field, otherCompanyAdmin }[caller];
+test.for(Object.entries(ROUTE_ACCESS))(
+  '%s admits only its callers',
+  async ([route, rule], { server, clients, otherCompanyAdmin }) => {
+    const { admin, field: inactiveMember } = await createTestCompany(server);
+    await admin.request('PATCH', `/company/members/${inactiveMember.member.id}`, {
+      role: 'admin',
+      active: false,
+    });
+    const callers = { anonymous: undefined, inactiveMember, otherCompanyAdmin, ...clients };
 
-    const response = await callRoute(server.url, route, inputs[route], client?.token);
+    const outcomes = {};
+    let inputs;
+    for (const [caller, client] of Object.entries(callers)) {
+      if (!inputs || SINGLE_USE_ROUTES.includes(route)) inputs = await prepareRouteInputs(clients);
+      const response = await callRoute(server.url, route, inputs[route], client?.token);
+      const body = await response.text();
+      outcomes[caller] = response.ok ? 'allowed' : JSON.parse(body).code;
+    }
 
-    const body = await response.text();
-    expect(response.ok ? 'allowed' : JSON.parse(body).code, body.slice(0, 200)).toBe(
-      expectedOutcome,
-    );
+    expect(outcomes).toEqual(getExpectedOutcomes(rule));
   },
 );

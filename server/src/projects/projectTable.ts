@@ -4,7 +4,7 @@ import {
   type ProjectTableQuery,
   type ProjectTableResponse,
 } from '@levelmark/core';
-import { and, asc, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { ServerDependencies } from '../dependencies';
 import { records } from '../sync/schema';
@@ -35,6 +35,15 @@ export async function loadProjectTable(
   query: ProjectTableQuery,
 ): Promise<ProjectTableResponse> {
   const filter = buildFilter(companyId, query, getNowMs());
+  const order = [SORT_ORDERS[query.sort], desc(summaries.projectId)];
+  // The page is chosen first, so that only its records are joined.
+  const pageIds = database
+    .select({ projectId: summaries.projectId })
+    .from(summaries)
+    .where(filter)
+    .orderBy(...order)
+    .limit(query.pageSize)
+    .offset((query.page - 1) * query.pageSize);
   const rows = await database
     .select({
       project: sql<Project>`${records.record}`,
@@ -44,9 +53,7 @@ export async function loadProjectTable(
     })
     .from(summaries)
     .innerJoin(records, and(eq(records.companyId, companyId), eq(records.id, summaries.projectId)))
-    .where(filter)
-    .orderBy(SORT_ORDERS[query.sort], desc(summaries.projectId))
-    .limit(query.pageSize)
-    .offset((query.page - 1) * query.pageSize);
+    .where(and(eq(summaries.companyId, companyId), inArray(summaries.projectId, pageIds)))
+    .orderBy(...order);
   return { rows, totalCount: await database.$count(summaries, filter) };
 }

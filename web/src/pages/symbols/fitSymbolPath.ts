@@ -15,7 +15,9 @@ export function fitSymbolPath(pathData: string): SymbolPathResult {
   const extent = Math.max(maxX - minX, maxY - minY);
   const scale = (SYMBOL_VIEW_BOX_SIZE - 2 * MARGIN) / extent;
   const hasArea = maxX > minX && maxY > minY && Number.isFinite(extent) && Number.isFinite(scale);
-  if (!hasArea) return { error: 'Enter the path data of a shape, such as M12 2 L22 22 H2 Z' };
+  // svgpath parses Raphaël's R command, which is not SVG, and then throws on it.
+  if (!hasArea || /r/i.test(pathData))
+    return { error: 'Enter the path data of a shape, such as M12 2 L22 22 H2 Z' };
 
   const svgPath = svgpath(pathData)
     .abs()
