@@ -28,6 +28,7 @@ export function DropdownButton({
   const color = tone === 'brand' ? COLORS.brand : COLORS.text;
   return (
     <Touchable
+      aria-label={label}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: TONE_COLORS[tone].fill }]}
     >
