@@ -62,3 +62,13 @@ test.describe('the viewer', () => {
     await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(600);
   });
 });
+
+test('the pin sheet keeps its typed text while the viewer is open', async ({ page, openApp }) => {
+  await openApp();
+  await openPinSheet(page);
+  await fillField(page, 'Tags', 'Gutter');
+  await tapButton(page, 'Photo 1 of pin 3');
+  await tapButton(page, 'Close photo');
+
+  await expect(page.getByRole('textbox', { name: 'Tags' })).toHaveValue('Gutter');
+});

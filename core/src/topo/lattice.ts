@@ -39,7 +39,7 @@ export function convertToLattice(point: Point, { origin, cellSizeM }: Lattice): 
   return { x: (point.x - origin.x) / cellSizeM, y: (point.y - origin.y) / cellSizeM };
 }
 
-export function convertFromLattice({ x, y }: Point, { origin, cellSizeM }: Lattice): Point {
+function convertFromLattice({ x, y }: Point, { origin, cellSizeM }: Lattice): Point {
   return { x: origin.x + x * cellSizeM, y: origin.y + y * cellSizeM };
 }
 

@@ -10,7 +10,7 @@ import {
   removePinPhoto,
 } from '@levelmark/core';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { useAdapters } from '../../../services/adapters/AdaptersContext';
@@ -67,10 +67,6 @@ export function PhotoPinSheet({ pin: storedPin, onClose }: PhotoPinSheetProps): 
     savePin(addPinTags(pin, tagText, projectPins) ?? pin);
     setIsClosing(true);
   };
-  const openPhoto = (mediaId: string): void => {
-    Keyboard.dismiss();
-    setViewedMediaId(mediaId);
-  };
   const removePhoto = ({ media }: PinPhoto): void => {
     if (saveEdit([removePinPhoto(pin, media.id)])) showToast('Photo removed. Undo brings it back.');
   };
@@ -80,73 +76,75 @@ export function PhotoPinSheet({ pin: storedPin, onClose }: PhotoPinSheetProps): 
     onClose();
   };
 
+  // The viewer replaces the sheet, since two modal siblings hide each other from screen readers.
+  if (viewedMediaId !== undefined) {
+    return (
+      <PhotoViewer
+        photos={photos}
+        initialMediaId={viewedMediaId}
+        action={{ icon: 'delete-outline', label: 'Remove photo', onPress: removePhoto }}
+        onClose={() => setViewedMediaId(undefined)}
+      />
+    );
+  }
+
   return (
-    <>
-      <Sheet
-        title={`Photo pin ${pin.pinNumber}`}
-        subtitle={describePinLocation(pin, content)}
-        onClose={requestClose}
-      >
-        {photos.length > 0 && <PhotoGrid photos={photos} onOpenPhoto={openPhoto} />}
-        {isCameraDenied && (
-          <Notice
-            tone="warning"
-            icon="camera-off-outline"
-            title="Camera access is off"
-            message="Allow it in Settings, or choose a photo from your library."
-            action={{ label: 'Open settings', onPress: () => void sharing.openSystemSettings() }}
-          />
-        )}
-        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-        <View style={styles.sources}>
-          <Button
-            icon="camera-outline"
-            label="Take photo"
-            isLoading={activeSource === 'camera'}
-            onPress={() => addPhotos('camera')}
-            style={styles.source}
-          />
-          <Button
-            variant="outlined"
-            icon="image-multiple-outline"
-            label="From library"
-            isLoading={activeSource === 'library'}
-            onPress={() => addPhotos('library')}
-            style={styles.source}
-          />
-        </View>
-        <TextField
-          label="Caption"
-          placeholder="What the photos show"
-          multiline
-          maxLength={LIMITS.textLength}
-          value={pin.caption}
-          onChangeText={setCaptionDraft}
-        />
-        <TagEditor
-          pin={pin}
-          projectPins={projectPins}
-          text={tagText}
-          onTextChange={setTagText}
-          onPinChange={savePin}
-        />
-        <Button
-          variant="danger"
-          icon="delete-outline"
-          label="Delete pin"
-          isDisabled={activeSource !== undefined}
-          onPress={deletePin}
-        />
-      </Sheet>
-      {viewedMediaId !== undefined && (
-        <PhotoViewer
-          photos={photos}
-          initialMediaId={viewedMediaId}
-          action={{ icon: 'delete-outline', label: 'Remove photo', onPress: removePhoto }}
-          onClose={() => setViewedMediaId(undefined)}
+    <Sheet
+      title={`Photo pin ${pin.pinNumber}`}
+      subtitle={describePinLocation(pin, content)}
+      onClose={requestClose}
+    >
+      {photos.length > 0 && <PhotoGrid photos={photos} onOpenPhoto={setViewedMediaId} />}
+      {isCameraDenied && (
+        <Notice
+          tone="warning"
+          icon="camera-off-outline"
+          title="Camera access is off"
+          message="Allow it in Settings, or choose a photo from your library."
+          action={{ label: 'Open settings', onPress: () => void sharing.openSystemSettings() }}
         />
       )}
-    </>
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+      <View style={styles.sources}>
+        <Button
+          icon="camera-outline"
+          label="Take photo"
+          isLoading={activeSource === 'camera'}
+          onPress={() => addPhotos('camera')}
+          style={styles.source}
+        />
+        <Button
+          variant="outlined"
+          icon="image-multiple-outline"
+          label="From library"
+          isLoading={activeSource === 'library'}
+          onPress={() => addPhotos('library')}
+          style={styles.source}
+        />
+      </View>
+      <TextField
+        label="Caption"
+        placeholder="What the photos show"
+        multiline
+        maxLength={LIMITS.textLength}
+        value={pin.caption}
+        onChangeText={setCaptionDraft}
+      />
+      <TagEditor
+        pin={pin}
+        projectPins={projectPins}
+        text={tagText}
+        onTextChange={setTagText}
+        onPinChange={savePin}
+      />
+      <Button
+        variant="danger"
+        icon="delete-outline"
+        label="Delete pin"
+        isDisabled={activeSource !== undefined}
+        onPress={deletePin}
+      />
+    </Sheet>
   );
 }
 
