@@ -1,3 +1,4 @@
+import svgpath from 'svgpath';
 import { z } from 'zod';
 
 import { companySchema, equipmentSchema, symbolSchema } from '../records/company';
@@ -28,7 +29,10 @@ export type UpdateCompanyRequest = z.infer<typeof updateCompanyRequestSchema>;
 export const renameSymbolRequestSchema = z.object({ name: requiredNameSchema });
 
 export const createSymbolRequestSchema = renameSymbolRequestSchema.extend({
-  svgPath: symbolSchema.shape.svgPath.regex(/^m[mlhvcsqtaze\d\s,.+-]+$/i, 'Enter SVG path data'),
+  svgPath: symbolSchema.shape.svgPath
+    .regex(/^m[mlhvcsqtaze\d\s,.+-]+$/i, 'Enter SVG path data')
+    // react-native-svg throws on a malformed path on Android.
+    .refine((path) => svgpath(path).err === '', 'Enter complete SVG path data'),
 });
 export type CreateSymbolRequest = z.infer<typeof createSymbolRequestSchema>;
 
