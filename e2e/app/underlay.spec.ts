@@ -6,6 +6,7 @@ import {
   getVisibleText,
   openLatestSurvey,
   openProject,
+  selectTab,
   tapButton,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
@@ -14,6 +15,7 @@ import {
   enterDistance,
   openUnderlayImport,
   tapCalibrationPoints,
+  traceUnscaledRectangle,
 } from '../support/underlay';
 
 test.beforeEach(async ({ page, openApp }) => {
@@ -57,4 +59,23 @@ test('shows the underlay on a second device', async ({ page, openApp, createPage
   await openProject(secondPage, 'Cedar Ridge House');
   await openLatestSurvey(secondPage);
   await expect(secondPage.locator('svg image')).toBeVisible();
+});
+
+test('saves the highest opacity', async ({ page }) => {
+  await chooseFile(page, 'photo', await createSampleJpeg());
+  await selectTab(page, 'Adjust image');
+  await page.getByRole('slider', { name: 'Opacity' }).dragTo(getVisibleText(page, /^\d+%$/));
+  await tapButton(page, 'Trace without a scale');
+  await expect(page.locator('svg image').filter({ visible: true })).toHaveAttribute(
+    'opacity',
+    '0.9',
+  );
+});
+
+test('asks for the length of a wall before readings on an unscaled trace', async ({ page }) => {
+  await chooseFile(page, 'photo', await createSampleJpeg());
+  await traceUnscaledRectangle(page);
+  await selectTab(page, 'Elevations');
+  for (const name of ['Enter its length', '4', '0', 'Set']) await tapButton(page, name);
+  await expect(getButton(page, 'Set reference here')).toBeVisible();
 });

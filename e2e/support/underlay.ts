@@ -32,3 +32,15 @@ export async function enterDistance(page: Page, digits: string): Promise<void> {
   await tapButton(page, 'Set');
   await getVisibleText(page, 'Scale set').waitFor();
 }
+
+export async function traceUnscaledRectangle(page: Page): Promise<void> {
+  await tapButton(page, 'Trace without a scale');
+  await getVisibleText(page, 'Tap the first corner').waitFor();
+  const canvas = page.getByRole('img', { name: 'Drawing' });
+  await canvas.click({ position: { x: 80, y: 100 } });
+  await getVisibleText(page, '1 corner').waitFor();
+  await canvas.click({ position: { x: 280, y: 100 } });
+  await getVisibleText(page, '2 corners').waitFor();
+  await canvas.click({ position: { x: 280, y: 220 } });
+  await tapButton(page, 'Close shape');
+}

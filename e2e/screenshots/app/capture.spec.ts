@@ -15,6 +15,7 @@ import {
   enterDistance,
   openUnderlayImport,
   tapCalibrationPoints,
+  traceUnscaledRectangle,
 } from '../../support/underlay';
 
 test('scan', async ({ page, openApp, saveScreenshot }) => {
@@ -76,4 +77,14 @@ test('site conditions', async ({ page, context, openApp, saveScreenshot }) => {
   await context.setOffline(true);
   await getVisibleText(page, 'Map courtesy').scrollIntoViewIfNeeded();
   await saveScreenshot('site-conditions-offline');
+});
+
+test('unscaled trace', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openUnderlayImport(page);
+  await chooseFile(page, 'PDF', buildPdf());
+  await traceUnscaledRectangle(page);
+  await saveScreenshot('underlay-unscaled-plan');
+  await selectTab(page, 'Elevations');
+  await saveScreenshot('underlay-unscaled-elevations');
 });

@@ -9,6 +9,13 @@ import { filterItemsByKind } from '../drawing';
 import { getDoorOpening, getLeftNormal } from '../segments';
 import { OUTLINE_WIDTH_PX } from './outlineScene';
 
+// A wider opening is a sliding, folding or garage door, which is drawn without a swing.
+const MAX_LEAF_WIDTH_M = 1.5;
+
+function hasSwing(door: PlanItem): boolean {
+  return getSegmentLength(getDoorOpening(door)) <= MAX_LEAF_WIDTH_M;
+}
+
 /** Returns the screen positions of the hinged jamb, the other jamb and the tip of the open leaf. */
 export function getDoorSwingPoints(door: PlanItem, viewport: Viewport): [Point, Point, Point] {
   const { start, end } = getDoorOpening(door);
@@ -17,6 +24,7 @@ export function getDoorSwingPoints(door: PlanItem, viewport: Viewport): [Point, 
   const [hinge, latch] = swing.startsWith('start')
     ? [opening.start, opening.end]
     : [opening.end, opening.start];
+  if (!hasSwing(door)) return [hinge, latch, latch];
   const leafLengthPx = getSegmentLength(opening) * (swing.endsWith('Left') ? 1 : -1);
   return [hinge, latch, addPoints(hinge, scalePoint(getLeftNormal(opening), leafLengthPx))];
 }
@@ -35,7 +43,7 @@ function buildDoorShapes(door: PlanItem, viewport: Viewport): Scene {
     },
     {
       type: 'path',
-      d: buildPolylinePath([hinge, tip]) + arc,
+      d: buildPolylinePath([hinge, tip]) + (hasSwing(door) ? arc : ''),
       stroke: PALETTE.text,
       strokeWidth: 1,
     },

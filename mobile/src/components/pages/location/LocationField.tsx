@@ -23,7 +23,7 @@ export function LocationField({ value, onChange }: LocationFieldProps): ReactEle
         />
         <View aria-live="polite" style={styles.text}>
           <AppText>{value ? formatCoordinates(value) : 'No location yet'}</AppText>
-          <AppText variant="caption">Used to look up soil, rainfall and drought</AppText>
+          <AppText variant="caption">For soil, rainfall and drought</AppText>
         </View>
         {value && (
           <IconButton

@@ -68,7 +68,7 @@ export function ImportStep({ underlayImport, onChooseSource }: ImportStepProps):
                 onPress={() => importFromSource('camera')}
               />
             )}
-            <Button label="Choose another file" variant="tinted" onPress={onChooseSource} />
+            <Button label="Choose another file" variant="outlined" onPress={onChooseSource} />
           </EmptyState>
         </Screen>
       );

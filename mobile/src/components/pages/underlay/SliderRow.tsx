@@ -16,14 +16,28 @@ interface SliderRowProps {
   onSlidingComplete: (value: number) => void;
 }
 
-export function SliderRow({ label, valueText, ...sliderProps }: SliderRowProps): ReactElement {
+export function SliderRow({
+  label,
+  valueText,
+  value,
+  minimumValue,
+  maximumValue,
+  step,
+  onValueChange,
+  onSlidingComplete,
+}: SliderRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <AppText variant="secondary" style={styles.label}>
         {label}
       </AppText>
       <Slider
-        {...sliderProps}
+        // Slider treats a value of 0 as unset, so its range is shifted to start at 0.
+        value={value - minimumValue}
+        maximumValue={maximumValue - minimumValue}
+        step={step}
+        onValueChange={(offset) => onValueChange(minimumValue + offset)}
+        onSlidingComplete={(offset) => onSlidingComplete(minimumValue + offset)}
         aria-label={label}
         aria-valuetext={valueText}
         tapToSeek

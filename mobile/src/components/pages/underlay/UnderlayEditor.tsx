@@ -83,9 +83,11 @@ export function UnderlayEditor({
   const { points, line, setPoint, clearPoints, dragHandler } = useCalibrationPoints(
     viewport.pxPerM,
   );
+  // Printed dimensions are easiest to read on the opaque image.
+  const opacity = tool === 'scale' ? 1 : underlay.opacity;
   const imageScene = useMemo(
-    () => buildUnderlayLayer(underlay, imageUri, viewport),
-    [underlay, imageUri, viewport],
+    () => buildUnderlayLayer({ ...underlay, opacity }, imageUri, viewport),
+    [underlay, opacity, imageUri, viewport],
   );
   const lengthText =
     line && underlay.isCalibrated ? formatLength(getSegmentLength(line), units) : undefined;

@@ -1,13 +1,19 @@
 import { PortalProvider } from '@gorhom/portal';
-import { getPlanBounds, type ProjectContent, type SurveyContent } from '@levelmark/core';
+import {
+  getPlanBounds,
+  hasSeriesReadings,
+  type ProjectContent,
+  type SurveyContent,
+} from '@levelmark/core';
 import type { ReactElement } from 'react';
 
 import type { WorkspaceMode } from '../../../navigation/types';
 import { useCanvasController } from '../../canvas/useCanvasController';
 import { MODE_COMPONENTS } from './modes';
 import { NoOutlineMode } from './NoOutlineMode';
+import { UnscaledMode } from './UnscaledMode';
 import { useSurveyEditor } from './useSurveyEditor';
-import { WorkspaceContext } from './useWorkspace';
+import { useWorkspace, WorkspaceContext } from './useWorkspace';
 
 interface SurveyWorkspaceProps {
   projectContent: ProjectContent;
@@ -17,9 +23,22 @@ interface SurveyWorkspaceProps {
   onModeChange: (mode: WorkspaceMode) => void;
 }
 
+function ActiveMode(): ReactElement {
+  const {
+    content: { plan, survey },
+    projectContent,
+    mode,
+  } = useWorkspace();
+  if (mode !== 'plan' && plan.outline.length === 0) return <NoOutlineMode />;
+  const isScaleMissing = (mode === 'elevations' || mode === 'walls') && !plan.isScaled;
+  if (isScaleMissing && !hasSeriesReadings(projectContent.surveys, survey)) return <UnscaledMode />;
+  const Mode = MODE_COMPONENTS[mode];
+  return <Mode />;
+}
+
 /** Holds what the four modes of a survey share: the viewport and the undo history. */
 export function SurveyWorkspace({ onModeChange, ...props }: SurveyWorkspaceProps): ReactElement {
-  const { content, mode } = props;
+  const { content } = props;
   const editor = useSurveyEditor(content);
   const canvas = useCanvasController(getPlanBounds(content));
 
@@ -28,12 +47,10 @@ export function SurveyWorkspace({ onModeChange, ...props }: SurveyWorkspaceProps
     onModeChange(nextMode);
   };
 
-  const isOutlineMissing = mode !== 'plan' && content.plan.outline.length === 0;
-  const Mode = isOutlineMissing ? NoOutlineMode : MODE_COMPONENTS[mode];
   return (
     <WorkspaceContext value={{ ...props, ...editor, canvas, setMode }}>
       <PortalProvider>
-        <Mode />
+        <ActiveMode />
       </PortalProvider>
     </WorkspaceContext>
   );
