@@ -6,6 +6,8 @@ import { tapButton } from './app';
 type PositionFt = [number, number];
 
 const LAYOUT_DURATION_MS = 300;
+/** The scale at which the canvas transform is the identity, as in the app's canvasTransform.ts. */
+const BASE_PX_PER_M = 32;
 
 /** Five walls of the sample house. Close adds the sixth. */
 export const SAMPLE_HOUSE_WALLS = [
@@ -37,7 +39,7 @@ async function getPagePosition(page: Page, [xFt, yFt]: PositionFt): Promise<[num
         const { left = 0, top = 0 } = element.parentElement?.getBoundingClientRect() ?? {};
         return [left + x, top + y];
       },
-      { x: xFt * METERS_PER_FOOT, y: yFt * METERS_PER_FOOT },
+      { x: xFt * METERS_PER_FOOT * BASE_PX_PER_M, y: yFt * METERS_PER_FOOT * BASE_PX_PER_M },
     );
 }
 
