@@ -8,7 +8,7 @@ import {
   type SiteSource,
 } from '../records/siteConditions';
 import { formatCalendarDate } from '../units/dates';
-import { formatElevation, formatMagnitude } from '../units/format';
+import { formatElevation, formatMagnitude, subtractDisplayedMm } from '../units/format';
 import { getProjectCoordinates } from './coordinates';
 import { findLatestSiteConditions, type SiteHistory } from './selectSiteConditions';
 
@@ -79,10 +79,14 @@ function describeRainfall(
   units: UnitSystem,
 ): ValueTexts | undefined {
   if (rainfallBalanceMm === null) return undefined;
-  const value = formatElevation(rainfallBalanceMm, units);
-  if (!rainfallPeriod) return { value, detail: '' };
-  const rain = formatMagnitude(rainfallPeriod.precipitationMm, units);
-  const evaporation = formatMagnitude(rainfallPeriod.evapotranspirationMm, units);
+  if (!rainfallPeriod) return { value: formatElevation(rainfallBalanceMm, units), detail: '' };
+  const { precipitationMm, evapotranspirationMm } = rainfallPeriod;
+  const value = formatElevation(
+    subtractDisplayedMm(precipitationMm, evapotranspirationMm, units),
+    units,
+  );
+  const rain = formatMagnitude(precipitationMm, units);
+  const evaporation = formatMagnitude(evapotranspirationMm, units);
   const period = formatRainfallPeriod(rainfallPeriod);
   return { value, detail: `Rain ${rain} · evaporation ${evaporation} · ${period}` };
 }

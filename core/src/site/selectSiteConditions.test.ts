@@ -59,3 +59,17 @@ describe('isSiteFetchDue', () => {
     expect(isSiteFetchDue(buildHistory(JUNE), [{ createdAt: MARCH.fetchedAt }])).toBe(false);
   });
 });
+
+it('shows a rainfall balance that equals the displayed rain minus evaporation', () => {
+  const rainfallPeriod = {
+    precipitationMm: 10.6,
+    evapotranspirationMm: 5.4,
+    startDate: 0,
+    endDate: 0,
+  };
+  const conditions = { ...MARCH, soilUnit: null, rainfallBalanceMm: 5.2, rainfallPeriod };
+  expect(describeSiteConditions(conditions, 'metric')[0]).toMatchObject({
+    value: '+6 mm',
+    detail: expect.stringContaining('Rain 11 mm · evaporation 5 mm'),
+  });
+});

@@ -2,10 +2,11 @@ import { union } from 'es-toolkit';
 
 import { listSurveyNodes } from '../elevations/surveyNodes';
 import { listWalls } from '../geometry/walls';
+import { mergePinPhotos } from '../photos/pinPhotos';
 import { getSurveyId, type SurveyContent } from '../records/content';
 import type { PlanItem } from '../records/planItem';
 import type { SyncedRecord } from '../records/syncedRecord';
-import { formatCalendarDate } from '../units/dates';
+import { formatSurveyLabel } from '../report/reportContext';
 import { type DescriptionContext, listRecordFields } from './recordFields';
 
 const PLAN_ITEM_NAMES: Record<PlanItem['kind'], string> = {
@@ -17,7 +18,6 @@ const PLAN_ITEM_NAMES: Record<PlanItem['kind'], string> = {
 };
 const RECORD_NAMES = {
   project: 'Project details',
-  survey: 'Survey details',
   plan: 'Floor plan',
   media: 'File',
   siteConditions: 'Site conditions',
@@ -63,6 +63,8 @@ export function formatRecordName(
         listWalls(content.plan.outline).find(({ wallKey }) => wallKey === record.wallKey);
       return wall ? `Wall ${wall.label} profile` : 'Wall profile';
     }
+    case 'survey':
+      return record.deleted ? 'Deleted survey' : 'Survey details';
     case 'planItem':
       return `${PLAN_ITEM_NAMES[record.kind]} ${record.label}`.trim();
     case 'correction':
@@ -89,10 +91,22 @@ export function describeConflict(
       currentText: currentFields[label] || 'None',
       copyText: copyFields[label] || 'None',
     }));
-  const survey = findSurveyContent(current, context.content.surveys)?.survey;
+  if (mergePinPhotos(current, copy) !== current || mergePinPhotos(copy, current) !== copy) {
+    const describeOutcome = ({ deleted }: SyncedRecord): string =>
+      deleted ? 'Removes the pin' : 'Keeps the photos of both';
+    differences.push({
+      label: 'Choosing this',
+      currentText: describeOutcome(current),
+      copyText: describeOutcome(copy),
+    });
+  }
+  const survey =
+    current.recordType === 'survey'
+      ? current
+      : findSurveyContent(current, context.content.surveys)?.survey;
   return {
     title: formatRecordName(current, context.content.surveys),
-    subtitle: survey && `${survey.areaName} · ${formatCalendarDate(survey.date)}`,
+    subtitle: survey && formatSurveyLabel(survey),
     differences,
   };
 }

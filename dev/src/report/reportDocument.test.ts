@@ -42,6 +42,12 @@ it('has no change page for a single survey', () => {
   expect(getReportText({ ...input, choices })).not.toContain('Change over');
 });
 
+it('dates the map on the cover when the latest survey has no readings', () => {
+  const [earlier, later] = input.content.surveys;
+  const content = { ...input.content, surveys: [earlier, { ...later, readings: [] }] };
+  expect(getReportText({ ...input, content })).toContain('Measured on Mar 12, 2026');
+});
+
 it('lists a crack with its earlier width', () => {
   expect(getReportText(input)).toContain('3/16 in 1/16 in on Mar 12, 2026');
 });

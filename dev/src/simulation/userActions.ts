@@ -8,7 +8,10 @@ import {
   selectIsOnDevice,
 } from '@levelmark/mobile/services/store/projectSelectors';
 import { checkpointActions } from '@levelmark/mobile/services/store/checkpointSlice';
-import { keepCurrentVersion, restoreConflictCopy } from '@levelmark/mobile/services/sync/conflicts';
+import {
+  keepCurrentVersions,
+  restoreConflictCopy,
+} from '@levelmark/mobile/services/sync/conflicts';
 
 import { buildPhotoPin, buildProject, buildReading } from '../testing/syncRecords';
 import { type EditLog, readEditNumber, writeEditNumber } from './editLog';
@@ -87,7 +90,7 @@ const resolveConflict: ProjectAction = async ({ session, random, log }, { projec
   const isRestored = random.pickBoolean(0.5);
   log.dismissedNumbers.push(readEditNumber((isRestored ? conflict.current : conflict.copy).record));
   if (isRestored) restoreConflictCopy(session, conflict);
-  else keepCurrentVersion(session, [conflict]);
+  else keepCurrentVersions(session, [conflict]);
   await session.replica.flushWrites();
 };
 

@@ -7,6 +7,7 @@ import { buildFloorScene, buildOutlineScene } from '../../plan/scene/outlineScen
 import { buildRoomLabelsScene, buildRoomsScene } from '../../plan/scene/roomsScene';
 import type { UnitSystem } from '../../records/company';
 import type { SurveyContent } from '../../records/content';
+import type { Survey } from '../../records/survey';
 import type { Scene } from '../../scene/primitives';
 import { fitViewport, type Size } from '../../scene/viewport';
 import type { Topo } from '../../topo/surveyTopo';
@@ -38,6 +39,18 @@ const FIGURES_WIDTH_PX = 196;
 const COLUMN_GAP_PX = 36;
 const MAP_PADDING_PX = 10;
 const MAX_FIGURE_COUNT = 5;
+
+/** Names the survey of the map, unless the cover's survey date already identifies it. */
+function describeShownSurvey(
+  { areaName, date }: Survey,
+  { allSeries, latestSurvey }: ReportContext,
+): ReportFigure | undefined {
+  const detail =
+    date === latestSurvey.survey.date ? undefined : `Measured on ${formatCalendarDate(date)}`;
+  return allSeries.length > 1 || detail
+    ? { label: 'Area shown', value: areaName, detail }
+    : undefined;
+}
 
 function listElevationFigures({ content, high, low }: Topo, units: UnitSystem): ReportFigure[] {
   if (!high || !low) return [];
@@ -107,11 +120,11 @@ export function createCoverSummary(
   heightPx: number,
   context: ReportContext,
 ): Block {
-  const { units, widthPx, allSeries } = context;
+  const { units, widthPx } = context;
   const topo = maxBy(topos.elevations, ({ content }) => content.survey.date);
   const content = topo?.content ?? context.surveys.find(hasOutline) ?? context.latestSurvey;
   const figures = compact([
-    allSeries.length > 1 && { label: 'Area shown', value: content.survey.areaName },
+    describeShownSurvey(content.survey, context),
     ...(topo ? listElevationFigures(topo, units) : []),
     findChangeFigure(topos, content, units),
     ...listInventoryFigures(content, context),

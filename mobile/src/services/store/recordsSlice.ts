@@ -3,6 +3,7 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { isEqual, mapValues, omit } from 'es-toolkit';
 
 import { applySyncResponse, evictContent, resetDatabaseEpoch, saveEdits } from './actions';
+import { addUndeletedCopies, listDeletionsWithUnsentWork } from './deletedSurveys';
 import type { RecordEntry } from './entry';
 import {
   applyChangeResult,
@@ -139,10 +140,9 @@ export const recordsSlice = createSlice({
           return result ? applyChangeResult(entry, result) : entry;
         },
       );
-      return requeueRejectedEdits(
-        updateEntries(acknowledged, response.records, applyServerRecord),
-        response.records,
-      );
+      const pulled = updateEntries(acknowledged, response.records, applyServerRecord);
+      const deletions = listDeletionsWithUnsentWork(getPlainState(draft), response.records);
+      return requeueRejectedEdits(addUndeletedCopies(pulled, deletions), response.records);
     });
     builder.addCase(resetDatabaseEpoch, (draft) => {
       const { index, content } = getPlainState(draft);

@@ -10,7 +10,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { selectConflicts, selectProjectWork } from '../store/localWorkSelectors';
 import { recordActions } from '../store/recordsSlice';
 import { selectSyncStatus } from '../store/syncSelectors';
-import { keepCurrentVersion, restoreConflictCopy } from './conflicts';
+import { keepCurrentVersions, restoreConflictCopy } from './conflicts';
 
 let api, phone, tablet, project, survey, listServerValues;
 
@@ -146,7 +146,7 @@ describe('two offline edits of one reading', () => {
 
     test('flag the project until the current version is kept', () => {
       expect(phone.getSyncState(project.id)).toBe('conflict');
-      keepCurrentVersion(phone.getSession(), selectConflicts(phone.getState(), project.id));
+      keepCurrentVersions(phone.getSession(), selectConflicts(phone.getState(), project.id));
       expect(phone.getSyncState(project.id)).toBe('synced');
     });
 

@@ -1,4 +1,9 @@
-import { buildProjectContent, type SyncedRecord } from '@levelmark/core';
+import {
+  buildProjectContent,
+  compareSurveysByDate,
+  filterRecordsByType,
+  type SyncedRecord,
+} from '@levelmark/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../store';
@@ -30,4 +35,12 @@ export const selectProjectContent = createSelector(
     if (project?.recordType !== 'project') return undefined;
     return buildProjectContent(project, [...recordsById.values()]);
   },
+);
+
+export const selectDeletedSurveys = createSelector(
+  [selectProjectRecords, (_: RootState, projectId: string) => projectId],
+  (recordsById, projectId) =>
+    filterRecordsByType([...recordsById.values()], 'survey')
+      .filter((survey) => survey.deleted && survey.projectId === projectId)
+      .sort(compareSurveysByDate),
 );

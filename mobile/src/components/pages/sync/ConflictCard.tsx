@@ -11,11 +11,12 @@ import { RADII, SPACING, type Tone, TONE_COLORS } from '../../../constants/theme
 import { getErrorMessage } from '../../../services/api/requestErrors';
 import { useCompanyData, useMemberSession, useUnits } from '../../../services/hooks';
 import type { Conflict } from '../../../services/store/localWorkSelectors';
-import { keepCurrentVersion, restoreConflictCopy } from '../../../services/sync/conflicts';
+import { restoreConflictCopy } from '../../../services/sync/conflicts';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { showErrorToast, showToast } from '../../common/toast';
+import { useKeepCurrentVersions } from './useKeepCurrentVersions';
 import { useMemberName } from './useMemberName';
 
 interface VersionPanelProps {
@@ -62,6 +63,7 @@ export function ConflictCard({
   content: ProjectContent;
 }): ReactElement {
   const session = useMemberSession();
+  const keepCurrentVersions = useKeepCurrentVersions();
   const context = { content, companyData: useCompanyData(), units: useUnits() };
   const { title, subtitle, differences } = describeConflict(
     conflict.current.record,
@@ -94,7 +96,7 @@ export function ConflictCard({
           version={conflict.current}
           fields={differences.map(({ label, currentText }) => ({ label, text: currentText }))}
         >
-          <Button label="Keep current" onPress={() => keepCurrentVersion(session, [conflict])} />
+          <Button label="Keep current" onPress={() => keepCurrentVersions([conflict])} />
         </VersionPanel>
         <VersionPanel
           title="Other version"

@@ -2,21 +2,21 @@ import { formatCount, type ProjectContent } from '@levelmark/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { useMemberSession, useReplicaSelector } from '../../../services/hooks';
+import { useReplicaSelector } from '../../../services/hooks';
 import { selectConflicts } from '../../../services/store/localWorkSelectors';
-import { keepCurrentVersion } from '../../../services/sync/conflicts';
 import { Button } from '../../common/Button';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
 import { EmptyState } from '../../common/EmptyState';
 import { Notice } from '../../common/Notice';
 import { Screen } from '../../layout/Screen';
 import { ConflictCard } from './ConflictCard';
+import { useKeepCurrentVersions } from './useKeepCurrentVersions';
 
 const PAGE_SIZE = 20;
 
 export function ConflictsPage({ content }: { content: ProjectContent }): ReactElement {
   const navigation = useNavigation();
-  const session = useMemberSession();
+  const keepCurrentVersions = useKeepCurrentVersions();
   const conflicts = useReplicaSelector((state) => selectConflicts(state, content.project.id));
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -64,7 +64,7 @@ export function ConflictsPage({ content }: { content: ProjectContent }): ReactEl
           title="Keep all current versions?"
           message={`This erases ${formatCount(conflicts.length, 'other version')} from this device.`}
           confirmLabel="Keep all current"
-          onConfirm={() => keepCurrentVersion(session, conflicts)}
+          onConfirm={() => keepCurrentVersions(conflicts)}
           onClose={() => setIsConfirming(false)}
         />
       )}

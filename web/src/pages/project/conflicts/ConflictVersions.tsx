@@ -10,8 +10,7 @@ import { type Column, DataTable } from '../../../components/common/DataTable';
 import { Notice } from '../../../components/common/Notice';
 import { useSession } from '../../../services/SessionContext';
 import { useAppDispatch, useAppSelector } from '../../../services/store';
-import { saveRecords } from '../../../services/sync/saveRecords';
-import { discardConflictCopy } from '../../../services/sync/syncSlice';
+import { keepCurrentVersion, restoreConflictCopy } from '../../../services/sync/conflicts';
 import type { ConflictCopy } from '../../../services/sync/syncState';
 
 interface ConflictVersionsProps {
@@ -20,22 +19,19 @@ interface ConflictVersionsProps {
 }
 
 export function ConflictVersions({ copy, projectContent }: ConflictVersionsProps): ReactElement {
-  const { record, changeId, rejectionMessage } = copy;
+  const { record, rejectionMessage } = copy;
   const companyData = useSession();
   const dispatch = useAppDispatch();
   const stored = useAppSelector(({ sync }) => sync.storedRecords[record.projectId]?.[record.id]);
-  const { title, subtitle, differences } = describeConflict(
-    stored?.record ?? createTombstone(record),
-    record,
-    { content: projectContent, companyData, units: companyData.company.units },
-  );
+  const current = stored?.record ?? createTombstone(record);
+  const { title, subtitle, differences } = describeConflict(current, record, {
+    content: projectContent,
+    companyData,
+    units: companyData.company.units,
+  });
 
   function getAuthorName(memberId: string | undefined): string {
     return companyData.members.find(({ id }) => id === memberId)?.name ?? '–';
-  }
-
-  function restoreCopy(): void {
-    if (dispatch(saveRecords([record]))) dispatch(discardConflictCopy(changeId));
   }
 
   const authors = {
@@ -75,10 +71,10 @@ export function ConflictVersions({ copy, projectContent }: ConflictVersionsProps
         getRowKey={({ label }) => label}
       />
       <Group justify="flex-end" gap="sm">
-        <Button variant="default" onClick={restoreCopy}>
+        <Button variant="default" onClick={() => dispatch(restoreConflictCopy(copy))}>
           Use the other version
         </Button>
-        <Button onClick={() => dispatch(discardConflictCopy(changeId))}>Keep current</Button>
+        <Button onClick={() => dispatch(keepCurrentVersion(copy))}>Keep current</Button>
       </Group>
     </Stack>
   );

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { LabeledValue } from '../../../components/common/LabeledValue';
 import { useSession } from '../../../services/SessionContext';
 import { useProjectContext } from '../projectContext';
+import { DeletedSurveysCard } from './DeletedSurveysCard';
 import { SiteConditionsCard } from './SiteConditionsCard';
 import { SurveyCard } from './SurveyCard';
 
 export function OverviewTab(): ReactElement {
   const { members } = useSession();
-  const { projectContent } = useProjectContext();
+  const { projectContent, content } = useProjectContext();
   const { project, surveys } = projectContent;
   const coordinates = getProjectCoordinates(project);
 
@@ -19,7 +20,11 @@ export function OverviewTab(): ReactElement {
         {surveys.toReversed().map((content) => (
           <SurveyCard key={content.survey.id} content={content} />
         ))}
-        <SiteConditionsCard history={projectContent} />
+        <SiteConditionsCard
+          history={projectContent}
+          survey={content === surveys.at(-1) ? undefined : content?.survey}
+        />
+        <DeletedSurveysCard projectId={project.id} />
       </Stack>
       <Card w={{ md: 370 }}>
         <Stack>

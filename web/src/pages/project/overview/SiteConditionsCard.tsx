@@ -2,12 +2,14 @@ import {
   ADD_LOCATION_TEXT,
   describeSiteFigure,
   findLatestSiteConditions,
+  findSurveySiteConditions,
   formatTimestamp,
   getProjectCoordinates,
   SITE_DATA_CREDITS,
   SITE_SOURCES,
   type SiteHistory,
   type SiteSource,
+  type Survey,
 } from '@levelmark/core';
 import { Card, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import {
@@ -27,15 +29,21 @@ const SOURCE_ICONS: Record<SiteSource, string> = {
   drought: mdiWhiteBalanceSunny,
 };
 
+interface SiteConditionsCardProps {
+  history: SiteHistory;
+  /** An earlier survey, whose conditions replace the latest ones. */
+  survey: Survey | undefined;
+}
+
 function SourceFigure({
   history,
+  survey,
   source,
-}: {
-  history: SiteHistory;
-  source: SiteSource;
-}): ReactElement {
+}: SiteConditionsCardProps & { source: SiteSource }): ReactElement {
   const { company } = useSession();
-  const conditions = findLatestSiteConditions(history, source);
+  const conditions = survey
+    ? findSurveySiteConditions(history, survey)
+    : findLatestSiteConditions(history, source);
   const { title, value, detail, sourceName } = describeSiteFigure(
     source,
     conditions,
@@ -61,7 +69,7 @@ function SourceFigure({
   );
 }
 
-export function SiteConditionsCard({ history }: { history: SiteHistory }): ReactElement {
+export function SiteConditionsCard({ history, survey }: SiteConditionsCardProps): ReactElement {
   return (
     <Card>
       <Stack>
@@ -70,7 +78,7 @@ export function SiteConditionsCard({ history }: { history: SiteHistory }): React
           <>
             <SimpleGrid cols={{ base: 1, lg: 3 }}>
               {SITE_SOURCES.map((source) => (
-                <SourceFigure key={source} history={history} source={source} />
+                <SourceFigure key={source} history={history} survey={survey} source={source} />
               ))}
             </SimpleGrid>
             <Text size="xs" c="dimmed">

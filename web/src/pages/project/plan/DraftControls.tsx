@@ -5,6 +5,7 @@ import { mdiArrowDown, mdiArrowLeft, mdiArrowRight, mdiArrowUp } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../components/common/Icon';
 import { useSession } from '../../../services/SessionContext';
+import { useSurveyContext } from '../projectContext';
 import { DISTANCE_EXAMPLES, parseDistance } from './parseDistance';
 import type { PlanEditor } from './usePlanEditor';
 
@@ -22,6 +23,7 @@ export function DraftControls({
   editor: PlanEditor;
 }): ReactElement {
   const { units } = useSession().company;
+  const { plan } = useSurveyContext().content;
   const form = useForm({ initialValues: { length: '' } });
 
   function addWall(direction: WallDirection): void {
@@ -32,24 +34,28 @@ export function DraftControls({
 
   return (
     <>
-      <TextInput
-        label="Length of the next wall"
-        placeholder={DISTANCE_EXAMPLES[units]}
-        {...form.getInputProps('length')}
-      />
-      <Group grow gap="xs">
-        {DIRECTIONS.map(({ direction, icon }) => (
-          <Button
-            key={direction}
-            variant="light"
-            px={0}
-            aria-label={`Add wall ${direction}`}
-            onClick={() => addWall(direction)}
-          >
-            <Icon path={icon} />
-          </Button>
-        ))}
-      </Group>
+      {plan.isScaled && (
+        <>
+          <TextInput
+            label="Length of the next wall"
+            placeholder={DISTANCE_EXAMPLES[units]}
+            {...form.getInputProps('length')}
+          />
+          <Group grow gap="xs">
+            {DIRECTIONS.map(({ direction, icon }) => (
+              <Button
+                key={direction}
+                variant="light"
+                px={0}
+                aria-label={`Add wall ${direction}`}
+                onClick={() => addWall(direction)}
+              >
+                <Icon path={icon} />
+              </Button>
+            ))}
+          </Group>
+        </>
+      )}
       {state.draftPoints.length > 0 && (
         <Group grow gap="xs">
           <Button variant="default" onClick={() => sendEvent({ type: 'discardDraft' })}>

@@ -6,6 +6,7 @@ import {
   removePinPhoto,
 } from '@levelmark/core';
 import { Button, Card, FileButton, Paper, SimpleGrid, Stack } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
 import { mdiImagePlusOutline, mdiTrashCanOutline } from '@mdi/js';
 import { type ReactElement, useRef } from 'react';
 import { useStore } from 'react-redux';
@@ -24,6 +25,10 @@ export function PinPhotos({ pin }: { pin: PhotoPin }): ReactElement {
   const store = useStore<RootState>();
   const [uploadPhoto, request] = useUploadPhotoMutation();
   const resetRef = useRef<() => void>(null);
+
+  useWindowEvent('beforeunload', (event) => {
+    if (request.isLoading) event.preventDefault();
+  });
 
   async function addPhotos(files: File[]): Promise<void> {
     resetRef.current?.();
