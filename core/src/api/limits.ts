@@ -22,3 +22,5 @@ export const LIMITS = {
   shareLinkDays: 30,
   deletedProjectDays: 30,
 } as const;
+
+export const UPLOAD_LIMIT_MESSAGE = `A file can be at most ${LIMITS.uploadBytes / BYTES_PER_MEGABYTE} MB.`;

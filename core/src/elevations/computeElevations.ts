@@ -1,4 +1,5 @@
 import { isPointInPolygon } from '../geometry/polygon';
+import { listExcludedRooms } from '../plan/drawing';
 import type { SurveyContent } from '../records/content';
 import type { Point } from '../records/fields';
 import type { Correction, Reading } from '../records/reading';
@@ -22,11 +23,11 @@ export interface NodeElevation extends Elevation {
  * Readings that were taken against another reference are left out.
  */
 export function computeElevations(content: SurveyContent): NodeElevation[] {
-  const { survey, plan, planItems, readings, corrections } = content;
+  const { survey, plan, readings, corrections } = content;
   const { referenceNodeId } = survey;
   if (referenceNodeId === undefined) return [];
 
-  const excludedRooms = planItems.filter((item) => item.kind === 'room' && item.isExcludedFromTopo);
+  const excludedRooms = listExcludedRooms(content);
   const isInExcludedRoom = (position: Point): boolean =>
     excludedRooms.some((room) => isPointInPolygon(position, room.points));
 

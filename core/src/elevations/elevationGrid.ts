@@ -1,6 +1,4 @@
-import { minBy } from 'es-toolkit';
-
-import { getDistance } from '../geometry/point';
+import { findNearestPoint } from '../geometry/point';
 import type { UnitSystem } from '../records/company';
 import type { SurveyContent } from '../records/content';
 import type { Point } from '../records/fields';
@@ -45,13 +43,6 @@ export function findGridNode(grid: ElevationGrid, nodeId?: string): SurveyNode |
   return grid.route.find((node) => node.nodeId === nodeId);
 }
 
-export function findNearestNode<Node extends Point>(
-  nodes: readonly Node[],
-  position: Point,
-): Node | undefined {
-  return minBy(nodes, (node) => getDistance(node, position));
-}
-
 /** Counts the nodes that are proposed and have no reading. */
 export function countRemainingNodes({ route, elevationsByNodeId }: ElevationGrid): number {
   return route.filter((node) => node.isProposed && !elevationsByNodeId.has(node.nodeId)).length;
@@ -64,7 +55,7 @@ export function getExpectedElevationMm(
   previousNode?: PlanNode,
 ): number {
   const previous = previousNode && grid.elevationsByNodeId.get(previousNode.nodeId);
-  return (previous ?? findNearestNode(grid.elevations, node))?.valueMm ?? 0;
+  return (previous ?? findNearestPoint(grid.elevations, node))?.valueMm ?? 0;
 }
 
 /** Formats the count, minimum and maximum: `31 of 91 · −1.8 to 0.0 in`. */

@@ -18,7 +18,7 @@ function copyPlanItem({ widthMm, ...item }: PlanItem, survey: Survey, id: string
 /** Copies the plan, markup and reference of `earlier`, and no reading, photo or crack width. */
 export function createFollowUpSurvey(
   earlier: SurveyContent,
-  keptCorrections: readonly Correction[],
+  retainedCorrections: readonly Correction[],
   context: CreationContext,
 ): { survey: Survey; records: SyncedRecord[] } {
   const { projectId, areaName, seriesId, referenceNodeId, referenceNote, gridSpacingM } =
@@ -38,7 +38,7 @@ export function createFollowUpSurvey(
     survey,
     { ...earlier.plan, ...createSurveyRecordBase(survey, getPlanId(survey.id)) },
     ...earlier.planItems.map((item) => copyPlanItem(item, survey, context.createId())),
-    ...keptCorrections.map((details) => createCorrection(survey, context.createId(), details)),
+    ...retainedCorrections.map((details) => createCorrection(survey, context.createId(), details)),
   ];
   return { survey, records };
 }

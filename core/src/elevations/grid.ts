@@ -8,7 +8,7 @@ import { createRadiusSearch } from './radiusSearch';
 
 /** Twice the readings that a survey can hold. */
 const MAX_GRID_CELL_COUNT = 6000;
-/** A grid node closer than this fraction of the spacing to another node would measure the same spot. */
+/** A grid node closer than this fraction of the spacing to another node would measure the same position. */
 const MIN_SEPARATION_RATIO = 0.3;
 
 export interface PlanNode extends Point {

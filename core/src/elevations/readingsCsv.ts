@@ -5,7 +5,7 @@ import type { SurveyContent } from '../records/content';
 import type { Project } from '../records/project';
 import type { Survey } from '../records/survey';
 import { getDistanceUnit, getElevationUnit, MM_PER_METER, MM_PER_UNIT } from '../units/conversion';
-import { formatCalendarDate } from '../units/dates';
+import { formatIsoDate } from '../units/dates';
 import { computeElevations, type NodeElevation } from './computeElevations';
 import { type CsvRow, formatCsv } from './csv';
 import { findOutlierNodeIds } from './outliers';
@@ -75,7 +75,7 @@ function formatFileNamePart(text: string): string {
 }
 
 export function getReadingsCsvFileName({ clientName }: Project, survey: Survey): string {
-  const date = formatCalendarDate(survey.date, 'yyyy-MM-dd');
+  const date = formatIsoDate(survey.date);
   const names = [clientName, survey.areaName].map(formatFileNamePart);
   return `${compact([...names, 'readings', date]).join(' ')}.csv`;
 }

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import { centerViewport } from '../scene/viewport';
-import { createElevationScale } from '../topo/colorScale';
 import { createFloorSurvey, FLOOR_SHAPES } from '../topo/testFloors';
 import { buildElevationGrid } from './elevationGrid';
 import { buildReadingsScene } from './readingsScene';
@@ -11,7 +10,7 @@ const content = createFloorSurvey({ shape: FLOOR_SHAPES.tilt });
 function listLabels(pxPerM: number): string[] {
   const viewport = centerViewport({ x: 6, y: 8 }, pxPerM, { widthPx: 2000, heightPx: 2000 });
   const scene = buildReadingsScene(buildElevationGrid(content), viewport, {
-    scale: createElevationScale([], 5),
+    contourIntervalMm: 5,
     units: 'metric',
   });
   return scene.flatMap((primitive) => (primitive.type === 'text' ? primitive.text : []));

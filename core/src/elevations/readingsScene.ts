@@ -7,7 +7,12 @@ import { createLabel, estimateLabelBounds, removeOverlappingLabels } from '../sc
 import type { CirclePrimitive, Scene } from '../scene/primitives';
 import { convertToScreen, type Viewport } from '../scene/viewport';
 import { PALETTE } from '../theme/palette';
-import { type ColorScale, getScaleColor, getScaleTextColor } from '../topo/colorScale';
+import {
+  type ColorScale,
+  createElevationScale,
+  getScaleColor,
+  getScaleTextColor,
+} from '../topo/colorScale';
 import { buildReferenceMarker } from '../topo/markers';
 import { formatElevationValue } from '../units/format';
 import type { NodeElevation } from './computeElevations';
@@ -20,7 +25,7 @@ const REFERENCE_RADIUS_PX = 9;
 const BADGE_RADIUS_PX = 7;
 
 interface ReadingsSceneOptions {
-  scale: ColorScale;
+  contourIntervalMm: number;
   units: UnitSystem;
 }
 
@@ -84,8 +89,12 @@ function sortByLabelPriority({ elevations, outlierNodeIds }: ElevationGrid): Nod
 export function buildReadingsScene(
   grid: ElevationGrid,
   viewport: Viewport,
-  { scale, units }: ReadingsSceneOptions,
+  { contourIntervalMm, units }: ReadingsSceneOptions,
 ): Scene {
+  const valuesMm = grid.elevations
+    .filter(({ isExcluded }) => !isExcluded)
+    .map(({ valueMm }) => valueMm);
+  const scale = createElevationScale(valuesMm, contourIntervalMm);
   const screenBounds = { minX: 0, minY: 0, maxX: viewport.widthPx, maxY: viewport.heightPx };
   const visibleBounds = expandBounds(screenBounds, 2 * FONT_SIZE);
   const isVisible = (point: Point): boolean =>

@@ -90,19 +90,19 @@ export function listSurveyNodes(
 ): SurveyNode[] {
   const { outline } = content.plan;
   const { gridSpacingM } = content.survey;
-  const chosenNodes = [
+  const selectedNodes = [
     ...listMeasuredNodes(content, outline),
     ...(earlierContent ? listMeasuredNodes(earlierContent, outline) : []),
     ...addedNodes,
   ];
   const gridNodes = listGridNodes(outline, gridSpacingM);
   const allNodes = [
-    ...chosenNodes,
+    ...selectedNodes,
     ...listCornerNodes(outline),
-    ...removeRedundantNodes(gridNodes, chosenNodes, gridSpacingM),
+    ...removeRedundantNodes(gridNodes, selectedNodes, gridSpacingM),
   ];
 
-  const chosenNodeIds = new Set(chosenNodes.map(({ nodeId }) => nodeId));
+  const selectedNodeIds = new Set(selectedNodes.map(({ nodeId }) => nodeId));
   const repeatsEarlierSurvey =
     earlierContent?.survey.gridSpacingM === gridSpacingM && earlierContent.readings.length > 0;
   const findRoom = createRoomFinder(content.planItems);
@@ -114,7 +114,7 @@ export function listSurveyNodes(
       ...getGridIndex(node, gridSpacingM),
       label: labelNode(node),
       room: findRoom(node),
-      isProposed: !repeatsEarlierSurvey || chosenNodeIds.has(node.nodeId),
+      isProposed: !repeatsEarlierSurvey || selectedNodeIds.has(node.nodeId),
     }));
 }
 

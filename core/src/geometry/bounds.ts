@@ -20,6 +20,12 @@ export function getBounds(points: readonly Point[]): Bounds {
   return bounds;
 }
 
+/** Returns the longer side of the bounding box of `points`. */
+export function getExtent(points: readonly Point[]): number {
+  const { minX, minY, maxX, maxY } = getBounds(points);
+  return Math.max(maxX - minX, maxY - minY);
+}
+
 export function expandBounds({ minX, minY, maxX, maxY }: Bounds, margin: number): Bounds {
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }

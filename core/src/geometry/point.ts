@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit';
+
 import type { Point } from '../records/fields';
 
 export function addPoints(first: Point, second: Point): Point {
@@ -22,6 +24,15 @@ export function getCrossProduct(first: Point, second: Point): number {
 
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function findNearestPoint<Candidate extends Point>(
+  candidates: readonly Candidate[],
+  position: Point,
+  maxDistance = Infinity,
+): Candidate | undefined {
+  const nearest = minBy(candidates, (candidate) => getDistance(candidate, position));
+  return nearest && getDistance(nearest, position) <= maxDistance ? nearest : undefined;
 }
 
 /** Returns the point at `fraction` of the way from `start` to `end`. */

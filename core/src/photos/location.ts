@@ -5,12 +5,19 @@ import type { Point } from '../records/fields';
 import type { PhotoPin } from '../records/photoPin';
 import { formatCount } from '../units/format';
 
-/** Names the room at `position`, or else says on which side of the outline it is. */
-export function describePlanLocation(position: Point, { plan, planItems }: SurveyContent): string {
+/** Returns the room at `position`, `Outside`, or an empty string in a part that has no name. */
+export function getLocationName(position: Point, { plan, planItems }: SurveyContent): string {
   const roomName = findRoomAt(position, planItems)?.label.trim();
   if (roomName) return roomName;
-  if (plan.outline.length === 0) return 'On the plan';
-  return isPointInPolygon(position, plan.outline) ? 'Inside' : 'Outside';
+  return plan.outline.length === 0 || isPointInPolygon(position, plan.outline) ? '' : 'Outside';
+}
+
+/** Returns `getLocationName`, with a general term in place of an empty name. */
+export function describePlanLocation(position: Point, content: SurveyContent): string {
+  return (
+    getLocationName(position, content) ||
+    (content.plan.outline.length === 0 ? 'On the plan' : 'Inside')
+  );
 }
 
 /** Formats a pin's subtitle: `Kitchen · 2 photos`. */

@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-import { type Bounds, expandBounds, getBounds } from '../geometry/bounds';
+import { type Bounds, expandBounds, getBounds, getBoundsCenter } from '../geometry/bounds';
 import { getPolygonArea, isPointInPolygon } from '../geometry/polygon';
 import type { PlanSymbol } from '../records/company';
 import type { SurveyContent } from '../records/content';
@@ -36,6 +36,10 @@ export function getItemPosition(item: PlanItem): Point {
   const [position] = item.points;
   if (!position) throw new Error(`Plan item ${item.id} must have at least 1 point, received 0`);
   return position;
+}
+
+export function getItemCenter(item: PlanItem): Point {
+  return getBoundsCenter(getBounds(item.points));
 }
 
 function listDrawnPoints({ plan, planItems }: PlanDrawing): Point[] {
@@ -75,4 +79,8 @@ export function listUsedSymbols(
       itemCount: planItems.filter((item) => item.symbolId === symbol.id).length,
     }))
     .filter(({ itemCount }) => itemCount > 0);
+}
+
+export function listExcludedRooms({ planItems }: PlanDrawing): PlanItem[] {
+  return filterItemsByKind(planItems, 'room').filter((room) => room.isExcludedFromTopo);
 }

@@ -19,3 +19,13 @@ export const mediaSchema = z.object({
   remoteUrl: z.string().max(500).optional(),
 });
 export type Media = z.infer<typeof mediaSchema>;
+
+const FILE_EXTENSIONS: Record<Media['contentType'], string> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'application/pdf': 'pdf',
+};
+
+export function getMediaFileName({ id, contentType }: Pick<Media, 'id' | 'contentType'>): string {
+  return `${id}.${FILE_EXTENSIONS[contentType]}`;
+}

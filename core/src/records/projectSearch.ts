@@ -14,6 +14,10 @@ export function normalizeSearchText(text: string): string {
     .replaceAll(/[,#]/g, ' ');
 }
 
+export function listSearchWords(query: string): string[] {
+  return normalizeSearchText(query).match(/\S+/g) ?? [];
+}
+
 function getSearchText(project: Project): string {
   const cachedText = searchTextsByProject.get(project);
   if (cachedText !== undefined) return cachedText;
@@ -24,7 +28,7 @@ function getSearchText(project: Project): string {
 
 /** Matches a project whose client name and address together hold every word of `query`. */
 export function createProjectMatcher(query: string): (project: Project) => boolean {
-  const words = normalizeSearchText(query).match(/\S+/g) ?? [];
+  const words = listSearchWords(query);
   return (project) => {
     // Without a query, the list opens without normalizing any text.
     if (words.length === 0) return true;

@@ -26,7 +26,7 @@ export function hasOutline({ plan }: SurveyContent): boolean {
 }
 
 /** Returns the surveys that `surveyIds` names, from the earliest to the latest. */
-export function listChosenSurveys(
+export function listSelectedSurveys(
   content: ProjectContent,
   surveyIds: readonly string[],
 ): SurveyContent[] {
@@ -57,7 +57,7 @@ export function createDefaultReportChoices(content: ProjectContent): ReportChoic
 /** Returns the choices that generated `report`, without the surveys deleted since. */
 export function getReportChoices(report: Report, content: ProjectContent): ReportChoices {
   return {
-    surveyIds: listChosenSurveys(content, report.surveyIds).map(({ survey }) => survey.id),
+    surveyIds: listSelectedSurveys(content, report.surveyIds).map(({ survey }) => survey.id),
     sections: report.sections,
     message: report.message ?? '',
   };
@@ -67,11 +67,11 @@ export function toggleReportSurvey(choices: ReportChoices, surveyId: string): Re
   return { ...choices, surveyIds: xor(choices.surveyIds, [surveyId]) };
 }
 
-export function describeChosenSurveys(
+export function describeSelectedSurveys(
   content: ProjectContent,
   { surveyIds }: Pick<ReportChoices, 'surveyIds'>,
 ): { title: string; subtitle: string } {
-  const surveys = listChosenSurveys(content, surveyIds);
+  const surveys = listSelectedSurveys(content, surveyIds);
   const allSeries = groupSurveysBySeries(surveys);
   const [series] = allSeries;
   if (!series) return { title: 'Choose surveys', subtitle: 'No survey chosen' };

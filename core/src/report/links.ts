@@ -13,6 +13,13 @@ export const REPORT_LINK_LABELS: Record<ReportLinkState, string> = {
   revoked: 'Revoked',
 };
 
+export const REPORT_LINK_TONES = {
+  notShared: 'neutral',
+  live: 'success',
+  expired: 'warning',
+  revoked: 'danger',
+} as const satisfies Record<ReportLinkState, string>;
+
 export interface ShareDetails {
   project: Pick<Project, 'address' | 'homeownerEmail'>;
   company: Pick<Company, 'name'>;

@@ -1,10 +1,7 @@
 import { compact } from 'es-toolkit';
 
-import { isPointInPolygon } from '../geometry/polygon';
-import { findRoomAt } from '../plan/drawing';
 import type { CompanyData, UnitSystem } from '../records/company';
 import type { ProjectContent, SurveyContent } from '../records/content';
-import type { Point } from '../records/fields';
 import type { ReportSection } from '../records/report';
 import type { Survey } from '../records/survey';
 import { formatCalendarDate } from '../units/dates';
@@ -27,7 +24,7 @@ export interface ReportContext extends CompanyData {
   maxBlockHeightPx: number;
 }
 
-export interface SurveyCredentials {
+export interface SurveyProvenance {
   technician: string;
   instrument: string;
   /** Empty without a serial number. */
@@ -39,14 +36,7 @@ export function formatSurveyLabel({ areaName, date }: Survey): string {
   return compact([areaName.trim(), formatCalendarDate(date)]).join(' · ');
 }
 
-/** Returns the room at `point`, `Outside`, or an empty string in a part that has no name. */
-export function describeLocation(point: Point, { plan, planItems }: SurveyContent): string {
-  const room = findRoomAt(point, planItems);
-  if (room) return room.label;
-  return plan.outline.length === 0 || isPointInPolygon(point, plan.outline) ? '' : 'Outside';
-}
-
-export function getSurveyCredentials(survey: Survey, companyData: CompanyData): SurveyCredentials {
+export function getSurveyProvenance(survey: Survey, companyData: CompanyData): SurveyProvenance {
   const technician = companyData.members.find(({ id }) => id === survey.technicianId);
   const instrument = companyData.equipment.find(({ id }) => id === survey.equipmentId);
   const calibratedOn = survey.equipmentCalibratedOn;

@@ -1,6 +1,6 @@
 import type { CompanyData } from '../records/company';
 import type { ProjectContent } from '../records/content';
-import { groupSurveysBySeries, listChosenSurveys, type ReportChoices } from './choices';
+import { groupSurveysBySeries, listSelectedSurveys, type ReportChoices } from './choices';
 import type { Block } from './layout/blocks';
 import { createPageFrame, type PageFrame, renderPages } from './layout/pageFrame';
 import { paginateBlocks } from './layout/pagination';
@@ -45,12 +45,12 @@ function createContext(
   { content, companyData, choices }: ReportInput,
   frame: PageFrame,
 ): ReportContext {
-  const chosenSurveys = listChosenSurveys(content, choices.surveyIds);
-  const latestSurvey = chosenSurveys.at(-1);
+  const selectedSurveys = listSelectedSurveys(content, choices.surveyIds);
+  const latestSurvey = selectedSurveys.at(-1);
   if (!latestSurvey) {
     throw new Error(`choices.surveyIds must name a survey of project ${content.project.id}`);
   }
-  const allSeries = groupSurveysBySeries(chosenSurveys);
+  const allSeries = groupSurveysBySeries(selectedSurveys);
   return {
     ...companyData,
     content,

@@ -3,9 +3,9 @@ import { compact } from 'es-toolkit';
 import type { ProjectContent } from '../records/content';
 import type { Media } from '../records/media';
 import type { Report } from '../records/report';
-import { formatCalendarDate } from '../units/dates';
+import { formatIsoDate } from '../units/dates';
 import { formatCount } from '../units/format';
-import { listChosenSurveys } from './choices';
+import { listSelectedSurveys } from './choices';
 
 // At four bytes a character, the whole name stays within the 255 bytes that file systems allow.
 const MAX_CLIENT_NAME_LENGTH = 50;
@@ -19,12 +19,12 @@ export function formatReportFileName(clientName: string, surveyDate: number | un
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+/, '');
   const shortName = Array.from(safeName).slice(0, MAX_CLIENT_NAME_LENGTH).join('').trim();
-  const date = surveyDate === undefined ? '' : formatCalendarDate(surveyDate, 'yyyy-MM-dd');
+  const date = surveyDate === undefined ? '' : formatIsoDate(surveyDate);
   return `${compact([shortName, 'foundation survey', date]).join(' ')}.pdf`;
 }
 
 export function getReportFileName(report: Report, content: ProjectContent): string {
-  const latest = listChosenSurveys(content, report.surveyIds).at(-1);
+  const latest = listSelectedSurveys(content, report.surveyIds).at(-1);
   return formatReportFileName(content.project.clientName, latest?.survey.date);
 }
 

@@ -1,9 +1,8 @@
-import { sortBy } from 'es-toolkit';
-
+import { listPhotoPins } from '../photos/projectPhotos';
 import type { ProjectContent } from '../records/content';
 import type { PhotoPin } from '../records/photoPin';
 import { formatCount } from '../units/format';
-import { listChosenSurveys, type ReportChoices } from './choices';
+import { listSelectedSurveys, type ReportChoices } from './choices';
 
 /** About 230 dots an inch as printed, and small enough that a report of 40 photos can be emailed. */
 export const REPORT_PHOTO_ENCODING = { maxSidePx: 840, quality: 0.62 };
@@ -23,8 +22,8 @@ export interface ReportPhoto {
 /** Lists the photos that the caller must load before it builds the report. */
 export function listReportPhotos(content: ProjectContent, choices: ReportChoices): ReportPhoto[] {
   if (!choices.sections.includes('photos')) return [];
-  return listChosenSurveys(content, choices.surveyIds)
-    .flatMap(({ photoPins }) => sortBy(photoPins, ['pinNumber']))
+  return listSelectedSurveys(content, choices.surveyIds)
+    .flatMap((survey) => listPhotoPins(survey))
     .flatMap((pin) => pin.mediaIds.map((mediaId) => ({ pin, mediaId })));
 }
 

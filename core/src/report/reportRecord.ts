@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { listSurveyRecords, type ProjectContent } from '../records/content';
 import { mediaSchema } from '../records/media';
 import { type Report, reportSchema } from '../records/report';
-import { listChosenSurveys, type ReportChoices } from './choices';
+import { listSelectedSurveys, type ReportChoices } from './choices';
 
 export const REPORT_OUTDATED_MESSAGE = 'The survey has changed since this report was made.';
 
@@ -29,7 +29,7 @@ function computeFnv1aHash(text: string): string {
  */
 function computeSourceHash(content: ProjectContent, surveyIds: readonly string[]): string {
   const { clientName, address } = content.project;
-  const records = listChosenSurveys(content, surveyIds)
+  const records = listSelectedSurveys(content, surveyIds)
     .flatMap(listSurveyRecords)
     .map((record) => ({ ...record, updatedAt: undefined, status: undefined, underlay: undefined }));
   return computeFnv1aHash(stringifyStable({ clientName, address, records }));
@@ -40,7 +40,7 @@ export function createReportRecord(
   choices: ReportChoices,
   file: Pick<Report, 'id' | 'mediaId' | 'pageCount' | 'createdAt'>,
 ): Report {
-  const surveyIds = listChosenSurveys(content, choices.surveyIds).map(({ survey }) => survey.id);
+  const surveyIds = listSelectedSurveys(content, choices.surveyIds).map(({ survey }) => survey.id);
   return {
     ...file,
     recordType: 'report',

@@ -6,7 +6,12 @@ import { MAX_SURVEYS_PER_REPORT, type ReportSection, reportSectionSchema } from 
 import { getProjectCoordinates } from '../site/coordinates';
 import { findSurveySiteConditions } from '../site/selectSiteConditions';
 import { MIN_TOPO_READING_COUNT, TOO_FEW_READINGS_MESSAGE } from '../topo/topoMap';
-import { groupSurveysBySeries, hasOutline, listChosenSurveys, type ReportChoices } from './choices';
+import {
+  groupSurveysBySeries,
+  hasOutline,
+  listSelectedSurveys,
+  type ReportChoices,
+} from './choices';
 
 const SECTION_LABELS: Record<ReportSection, string> = {
   plan: 'Plan',
@@ -74,7 +79,7 @@ export function listReportSectionOptions(
   content: ProjectContent,
   choices: ReportChoices,
 ): ReportSectionOption[] {
-  const surveys = listChosenSurveys(content, choices.surveyIds);
+  const surveys = listSelectedSurveys(content, choices.surveyIds);
   return reportSectionSchema.options.map((section) => {
     const unavailableReason = findUnavailableReason(section, surveys, content);
     const isRequired = section === 'disclaimer';
@@ -99,11 +104,11 @@ export function toggleReportSection(choices: ReportChoices, section: ReportSecti
 }
 
 /** Returns why `choices` cannot make a report, in the user's words. */
-export function findReportChoicesProblem(
+export function findReportChoicesError(
   content: ProjectContent,
   choices: ReportChoices,
 ): string | null {
-  const surveyCount = listChosenSurveys(content, choices.surveyIds).length;
+  const surveyCount = listSelectedSurveys(content, choices.surveyIds).length;
   if (surveyCount === 0) return 'Choose at least one survey.';
   if (surveyCount > MAX_SURVEYS_PER_REPORT) {
     return `Choose at most ${MAX_SURVEYS_PER_REPORT} surveys.`;

@@ -1,12 +1,8 @@
+import { createPlanItem } from '../plan/drawing';
 import type { SurveyContent } from '../records/content';
 import type { Plan } from '../records/plan';
 import type { PlanItem } from '../records/planItem';
-import {
-  type CreateId,
-  createSurveyRecordBase,
-  createTombstone,
-  type SyncedRecord,
-} from '../records/syncedRecord';
+import { type CreateId, createTombstone, type SyncedRecord } from '../records/syncedRecord';
 import type { ScannedPlan } from './convertScanToPlan';
 
 /** Returns the edit that replaces the outline, rooms and doors. Other markup stays where it is. */
@@ -15,11 +11,8 @@ export function buildScanEdit(
   { outline, rooms, doors }: ScannedPlan,
   createId: CreateId,
 ): SyncedRecord[] {
-  const createItem = (fields: Pick<PlanItem, 'kind' | 'points' | 'label'>): PlanItem => ({
-    recordType: 'planItem',
-    ...createSurveyRecordBase(survey, createId()),
-    ...fields,
-  });
+  const createItem = (fields: Pick<PlanItem, 'kind' | 'points' | 'label'>): PlanItem =>
+    createPlanItem(survey, createId(), fields);
   const scannedPlan: Plan = {
     ...plan,
     outline: outline.map((point) => ({ ...point, id: createId() })),

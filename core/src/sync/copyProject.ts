@@ -8,8 +8,8 @@ export function copyProjectRecords(
   records: readonly SyncedRecord[],
   idPrefix: string,
 ): SyncedRecord[] {
-  const keptRecords = records.filter(({ deleted }) => !deleted);
-  const keptIds = new Set(keptRecords.map(({ id }) => id));
+  const retainedRecords = records.filter(({ deleted }) => !deleted);
+  const retainedIds = new Set(retainedRecords.map(({ id }) => id));
   const mapId = (id: string): string => idPrefix + id;
 
   function mapReferences(record: SyncedRecord): SyncedRecord[] {
@@ -26,7 +26,7 @@ export function copyProjectRecords(
         return [{ ...record, correctionId: record.correctionId && mapId(record.correctionId) }];
       case 'photoPin':
         return [
-          { ...record, mediaIds: record.mediaIds.filter((id) => keptIds.has(id)).map(mapId) },
+          { ...record, mediaIds: record.mediaIds.filter((id) => retainedIds.has(id)).map(mapId) },
         ];
       case 'media':
         return [{ ...record, remoteUrl: undefined }];
@@ -36,14 +36,14 @@ export function copyProjectRecords(
           {
             ...record,
             underlay:
-              underlay && keptIds.has(underlay.mediaId)
+              underlay && retainedIds.has(underlay.mediaId)
                 ? { ...underlay, mediaId: mapId(underlay.mediaId) }
                 : undefined,
           },
         ];
       }
       case 'report':
-        if (!keptIds.has(record.mediaId)) return [];
+        if (!retainedIds.has(record.mediaId)) return [];
         return [
           {
             ...record,
@@ -59,7 +59,7 @@ export function copyProjectRecords(
     }
   }
 
-  return keptRecords.flatMap(mapReferences).map((record) => ({
+  return retainedRecords.flatMap(mapReferences).map((record) => ({
     ...record,
     id: mapId(record.id),
     projectId: mapId(record.projectId),

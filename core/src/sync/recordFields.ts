@@ -11,6 +11,7 @@ import { CRACK_TYPE_LABELS, type PlanItem } from '../records/planItem';
 import type { Project } from '../records/project';
 import { type Survey, SURVEY_STATUS_LABELS } from '../records/survey';
 import type { SyncedRecord } from '../records/syncedRecord';
+import { formatCoordinates, getProjectCoordinates } from '../site/coordinates';
 import { formatCrackWidth } from '../units/crackWidth';
 import { formatCalendarDate } from '../units/dates';
 import { formatArea, formatCount, formatElevation, formatLength } from '../units/format';
@@ -57,15 +58,13 @@ function findName(
 }
 
 function listProjectFields(project: Project, { companyData }: DescriptionContext): RecordFields {
-  const { lat, lng } = project;
   return {
     Client: project.clientName,
     Address: project.address,
     Email: project.homeownerEmail,
     Notes: project.notes,
     'Assigned to': findName(companyData.members, project.assigneeId),
-    Location:
-      lat === undefined || lng === undefined ? undefined : `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+    Location: formatOptional(getProjectCoordinates(project), formatCoordinates),
   };
 }
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '../api/limits';
+import { getExtent } from '../geometry/bounds';
 import { getSurveyId } from '../records/content';
 import type { RecordType, SyncedRecord } from '../records/syncedRecord';
 import { formatCount } from '../units/format';
@@ -40,11 +41,7 @@ export function countAddedItems(record: SyncedRecord, stored: SyncedRecord | und
 }
 
 function isPlanTooLarge(record: SyncedRecord): boolean {
-  if (record.recordType !== 'plan') return false;
-  return (['x', 'y'] as const).some((axis) => {
-    const coordinates = record.outline.map((vertex) => vertex[axis]);
-    return Math.max(...coordinates) - Math.min(...coordinates) > LIMITS.planExtentM;
-  });
+  return record.recordType === 'plan' && getExtent(record.outline) > LIMITS.planExtentM;
 }
 
 /** Rejects a `record` with which its survey would hold `itemCount` items of that type. */

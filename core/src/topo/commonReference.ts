@@ -1,9 +1,8 @@
 import type { NodeElevation } from '../elevations/computeElevations';
-import { findNearestElevation } from './surveyTopo';
+import { findNearestPoint } from '../geometry/point';
 
-/** Two references within this distance are the same point. */
-export const REFERENCE_TOLERANCE_M = 0.25;
-const ROUNDING_TOLERANCE_M = 1e-9;
+/** Two references within this distance are the same point. The margin covers binary fractions. */
+export const REFERENCE_TOLERANCE_M = 0.25 + 1e-9;
 
 export interface ReferencedElevations {
   elevations: readonly NodeElevation[];
@@ -25,7 +24,7 @@ function findSamePoint(
   // A corner keeps its node id when a corrected wall moves it on the plan.
   return (
     elevations.find(({ nodeId }) => nodeId === point.nodeId) ??
-    findNearestElevation(elevations, point, REFERENCE_TOLERANCE_M + ROUNDING_TOLERANCE_M)
+    findNearestPoint(elevations, point, REFERENCE_TOLERANCE_M)
   );
 }
 

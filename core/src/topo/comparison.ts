@@ -2,16 +2,11 @@ import { isEqual, uniqWith } from 'es-toolkit';
 
 import { computeElevations, type NodeElevation } from '../elevations/computeElevations';
 import { getPositionNodeId } from '../elevations/nodeId';
+import { listExcludedRooms } from '../plan/drawing';
 import type { SurveyContent } from '../records/content';
 import { createChangeScale, createElevationScale } from './colorScale';
 import { findCommonReference } from './commonReference';
-import {
-  createTopo,
-  findReference,
-  listExcludedRooms,
-  type Topo,
-  type TopoSettings,
-} from './surveyTopo';
+import { createTopo, findReference, type Topo, type TopoSettings } from './surveyTopo';
 
 /**
  * - `same`: the references are the same point.

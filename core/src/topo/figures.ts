@@ -1,3 +1,4 @@
+import type { Elevation } from '../elevations/computeElevations';
 import type { UnitSystem } from '../records/company';
 import {
   formatElevation,
@@ -12,27 +13,31 @@ export interface TopoFigure {
   value: string;
 }
 
+export function listRangeFigures(
+  { high, low }: Record<'high' | 'low', Elevation>,
+  units: UnitSystem,
+): TopoFigure[] {
+  const differenceMm = subtractDisplayedMm(high.valueMm, low.valueMm, units);
+  return [
+    { label: 'High', value: formatElevation(high.valueMm, units) },
+    { label: 'Low', value: formatElevation(low.valueMm, units) },
+    { label: 'Difference', value: formatMagnitude(differenceMm, units) },
+  ];
+}
+
 /** Returns the key figures of `topo`. They come from its readings, never from its map. */
 export function listTopoFigures(
   { kind, high, low, points }: Topo,
   units: UnitSystem,
 ): TopoFigure[] {
   if (!high || !low) return [];
-  const highText = formatElevation(high.valueMm, units);
-  const lowText = formatElevation(low.valueMm, units);
-  if (kind === 'change') {
-    const hasDrop = roundElevationMm(low.valueMm, units) < 0;
-    const hasRise = roundElevationMm(high.valueMm, units) > 0;
-    return [
-      { label: 'Largest drop', value: hasDrop ? lowText : 'None' },
-      { label: 'Largest rise', value: hasRise ? highText : 'None' },
-      { label: 'Matched points', value: points.length.toLocaleString('en-US') },
-    ];
-  }
-  const differenceMm = subtractDisplayedMm(high.valueMm, low.valueMm, units);
+  if (kind === 'elevation') return listRangeFigures({ high, low }, units);
+
+  const hasDrop = roundElevationMm(low.valueMm, units) < 0;
+  const hasRise = roundElevationMm(high.valueMm, units) > 0;
   return [
-    { label: 'High', value: highText },
-    { label: 'Low', value: lowText },
-    { label: 'Difference', value: formatMagnitude(differenceMm, units) },
+    { label: 'Largest drop', value: hasDrop ? formatElevation(low.valueMm, units) : 'None' },
+    { label: 'Largest rise', value: hasRise ? formatElevation(high.valueMm, units) : 'None' },
+    { label: 'Matched points', value: points.length.toLocaleString('en-US') },
   ];
 }

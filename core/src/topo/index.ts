@@ -9,7 +9,7 @@ export { buildReferenceMarker } from './markers';
 export * from './section';
 export * from './sectionFigures';
 export * from './sectionScene';
-export * from './spot';
+export * from './sample';
 export * from './surveyTopo';
 export * from './thumbnail';
 export * from './topoMap';

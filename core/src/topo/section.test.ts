@@ -1,16 +1,17 @@
 import { assert, expect, test } from 'vitest';
 
+import { findNearestPoint } from '../geometry/point';
 import type { SurveyContent } from '../records/content';
 import { buildSection } from './section';
 import { listSectionFigures } from './sectionFigures';
-import { buildSurveyTopo, findNearestElevation } from './surveyTopo';
+import { buildSurveyTopo } from './surveyTopo';
 import { createFloorSurvey } from './testFloors';
 
 const SLOPED_FLOOR = createFloorSurvey({ shape: ({ x }) => -4 * x });
 
 function cutSection(content: SurveyContent, from = { x: 0, y: 3 }, to = { x: 12, y: 3 }) {
   const topo = buildSurveyTopo(content, { contourIntervalMm: 5 });
-  const [start, end] = [from, to].map((position) => findNearestElevation(topo.points, position));
+  const [start, end] = [from, to].map((position) => findNearestPoint(topo.points, position));
   assert(start && end);
   return buildSection(topo, start, end);
 }

@@ -4,7 +4,7 @@ import type { NodeElevation } from '../elevations/computeElevations';
 import { getDistance, interpolatePoint } from '../geometry/point';
 import { findNearestPointOnSegment, getDistanceToSegment } from '../geometry/segment';
 import type { ChartPoint } from '../scene/lineChart';
-import { readTopoSpot } from './spot';
+import { sampleTopo } from './sample';
 import type { Topo } from './surveyTopo';
 
 // A reading farther to the side would count the floor's cross slope as a departure.
@@ -53,9 +53,9 @@ function sampleProfileRuns(topo: Topo, start: NodeElevation, end: NodeElevation)
   const runs: ChartPoint[][] = [[]];
   for (const step of range(stepCount + 1)) {
     const fraction = step / stepCount;
-    const spot = readTopoSpot(topo, interpolatePoint(start, end, fraction), 0);
-    if (spot && 'valueMm' in spot) {
-      runs.at(-1)?.push({ distM: fraction * lengthM, valueMm: spot.valueMm });
+    const sample = sampleTopo(topo, interpolatePoint(start, end, fraction), 0);
+    if (sample && 'valueMm' in sample) {
+      runs.at(-1)?.push({ distM: fraction * lengthM, valueMm: sample.valueMm });
     } else {
       runs.push([]);
     }

@@ -1,7 +1,7 @@
 import { maxBy, minBy } from 'es-toolkit';
 
 import { computeElevations, type NodeElevation } from '../elevations/computeElevations';
-import { getDistance } from '../geometry/point';
+import { listExcludedRooms } from '../plan/drawing';
 import type { Company } from '../records/company';
 import type { SurveyContent } from '../records/content';
 import type { Point } from '../records/fields';
@@ -49,10 +49,6 @@ export function createTopo(input: TopoInput): Topo {
   };
 }
 
-export function listExcludedRooms({ planItems }: SurveyContent): PlanItem[] {
-  return planItems.filter((item) => item.kind === 'room' && item.isExcludedFromTopo);
-}
-
 export function findReference(
   { survey }: SurveyContent,
   elevations: readonly NodeElevation[],
@@ -72,14 +68,4 @@ export function buildSurveyTopo(content: SurveyContent, settings: TopoSettings):
     reference: findReference(content, elevations),
     scale: createElevationScale(valuesMm, settings.contourIntervalMm),
   });
-}
-
-/** Returns the one of `elevations` that is nearest to `position`, within `maxDistanceM`. */
-export function findNearestElevation(
-  elevations: readonly NodeElevation[],
-  position: Point,
-  maxDistanceM = Infinity,
-): NodeElevation | undefined {
-  const nearest = minBy(elevations, (elevation) => getDistance(elevation, position));
-  return nearest && getDistance(nearest, position) <= maxDistanceM ? nearest : undefined;
 }

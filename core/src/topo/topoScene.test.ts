@@ -7,7 +7,7 @@ import { estimateLabelBounds } from '../scene/labels';
 import type { Scene, TextPrimitive } from '../scene/primitives';
 import { fitViewport } from '../scene/viewport';
 import { listTopoFigures } from './figures';
-import { readTopoSpot } from './spot';
+import { sampleTopo } from './sample';
 import { buildSurveyTopo, type Topo } from './surveyTopo';
 import { addExcludedGarage, createFloorSurvey, FLOOR_SHAPES, L_SHAPED_OUTLINE } from './testFloors';
 import { buildTopoScene, type TopoLayers } from './topoScene';
@@ -58,21 +58,21 @@ test.each([200, 400, 1200])('overlaps no labels at %d px', (sidePx) => {
 
 describe('a tap', () => {
   test('reads the measured point within the snap radius', () => {
-    expect(readTopoSpot(SLOPED_TOPO, { x: 3.1, y: 9.1 }, 0.3)).toMatchObject({
+    expect(sampleTopo(SLOPED_TOPO, { x: 3.1, y: 9.1 }, 0.3)).toMatchObject({
       source: 'measured',
       valueMm: -6,
     });
   });
 
   test('reads an estimate between points', () => {
-    expect(readTopoSpot(SLOPED_TOPO, { x: 3.75, y: 9.75 }, 0.3)).toMatchObject({
+    expect(sampleTopo(SLOPED_TOPO, { x: 3.75, y: 9.75 }, 0.3)).toMatchObject({
       source: 'estimated',
       valueMm: expect.closeTo(-7.5),
     });
   });
 
   test('reads nothing outside the outline', () => {
-    expect(readTopoSpot(SLOPED_TOPO, { x: 12, y: 15 }, 0.3)).toBeUndefined();
+    expect(sampleTopo(SLOPED_TOPO, { x: 12, y: 15 }, 0.3)).toBeUndefined();
   });
 });
 
@@ -89,7 +89,7 @@ describe('an area more than 3 m from every reading', () => {
     [8.9, 'estimated'],
     [9.1, 'unmeasured'],
   ])('at y = %d m reads as %s', (y, source) => {
-    expect(readTopoSpot(topo, { x: 3, y }, 0)?.source).toBe(source);
+    expect(sampleTopo(topo, { x: 3, y }, 0)?.source).toBe(source);
   });
 });
 
@@ -103,6 +103,6 @@ describe('an excluded room', () => {
   });
 
   test('has no value to read', () => {
-    expect(readTopoSpot(topo, { x: 3, y: 15 }, 0.3)?.source).toBe('excluded');
+    expect(sampleTopo(topo, { x: 3, y: 15 }, 0.3)?.source).toBe('excluded');
   });
 });

@@ -1,4 +1,4 @@
-import { getBounds, getBoundsCenter } from '../geometry/bounds';
+import { getBounds, getBoundsCenter, getExtent } from '../geometry/bounds';
 import type { Plan } from '../records/plan';
 import type { Underlay } from '../records/underlay';
 
@@ -29,7 +29,7 @@ function updateOutlineFields(plan: Plan): Plan {
 /** Returns `plan` with `image` as its uncalibrated underlay, centred behind any outline. */
 export function attachUnderlay(plan: Plan, image: UnderlayImage): Plan {
   const bounds = getBounds(plan.outline);
-  const outlineExtentM = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  const outlineExtentM = getExtent(plan.outline);
   const longSideM =
     outlineExtentM > 0 ? outlineExtentM * IMAGE_TO_OUTLINE_RATIO : DEFAULT_LONG_SIDE_M;
   const underlay: Underlay = {

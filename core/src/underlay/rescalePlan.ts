@@ -1,5 +1,5 @@
 import { LIMITS } from '../api/limits';
-import { getBounds } from '../geometry/bounds';
+import { getExtent } from '../geometry/bounds';
 import {
   addPoints,
   getAngleDeg,
@@ -101,8 +101,7 @@ function transformDrawing(content: SurveyContent, similarity: Similarity): Resca
     northAngleDeg: transformAngle(northAngleDeg, similarity),
     isScaled: true,
   };
-  const { minX, minY, maxX, maxY } = getBounds(plan.outline);
-  if (Math.max(maxX - minX, maxY - minY) > LIMITS.planExtentM) return { error: TOO_LARGE_ERROR };
+  if (getExtent(plan.outline) > LIMITS.planExtentM) return { error: TOO_LARGE_ERROR };
   return validateEdit([
     plan,
     ...content.planItems.map((item) => transformPlanItem(item, similarity)),

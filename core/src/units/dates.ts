@@ -19,6 +19,10 @@ export function formatCalendarDate(calendarDate: number, pattern: string = DATE_
   return format(calendarDate, pattern, { in: utc });
 }
 
+export function formatIsoDate(calendarDate: number): string {
+  return formatCalendarDate(calendarDate, 'yyyy-MM-dd');
+}
+
 /** Formats an instant in the device's time zone. */
 export function formatTimestamp(timestampMs: number, pattern: string = DATE_PATTERN): string {
   return format(timestampMs, pattern);

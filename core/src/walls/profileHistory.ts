@@ -6,14 +6,13 @@ import type { Wall } from '../geometry/walls';
 import type { SurveyContent } from '../records/content';
 import { compareSurveysByDate } from '../records/survey';
 import type { Station, WallProfile } from '../records/wallProfile';
+import { REFERENCE_TOLERANCE_M } from '../topo/commonReference';
 import {
   createWallProfile,
   findProfileWall,
   hasForeignReference,
   isSameProfileLocation,
 } from './wallProfiles';
-
-const REFERENCE_TOLERANCE_M = 0.25;
 
 export interface DatedStations {
   date: number;

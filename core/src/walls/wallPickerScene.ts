@@ -1,9 +1,7 @@
-import { minBy } from 'es-toolkit';
-
 import { expandBounds, getBounds } from '../geometry/bounds';
 import { interpolatePoint } from '../geometry/point';
-import { getDistanceToSegment } from '../geometry/segment';
 import { listWalls, type Wall } from '../geometry/walls';
+import { findNearestWall } from '../plan/snapping';
 import type { SurveyContent } from '../records/content';
 import type { Point } from '../records/fields';
 import type { Vertex } from '../records/plan';
@@ -59,6 +57,5 @@ export function findWallNear(
   outline: readonly Vertex[],
   radiusM: number,
 ): Wall | undefined {
-  const nearest = minBy(listWalls(outline), (wall) => getDistanceToSegment(point, wall));
-  return nearest && getDistanceToSegment(point, nearest) <= radiusM ? nearest : undefined;
+  return findNearestWall(point, listWalls(outline), radiusM);
 }

@@ -34,15 +34,16 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
   function createClient(token) {
     const client = createHttpClient(backend.connection, token && { token });
     client.defaults.validateStatus = () => true;
-    const sync = async (request) =>
+    const postSync = async (request) =>
       syncResponseSchema.parse(
         (await client.post('/sync', { ...EMPTY_SYNC_REQUEST, ...request })).data,
       );
-    const push = async (records, baseVersion) =>
-      (await sync({ changes: records.map((record) => createChange(record, baseVersion)) })).results;
-    const upload = (mediaId) =>
+    const pushRecords = async (records, baseVersion) =>
+      (await postSync({ changes: records.map((record) => createChange(record, baseVersion)) }))
+        .results;
+    const uploadFile = (mediaId) =>
       client.postForm('/media', createFileForm(SAMPLE_PDF), { params: { mediaId } });
-    return Object.assign(client, { sync, push, upload });
+    return Object.assign(client, { postSync, pushRecords, uploadFile });
   }
 
   async function signIn(account) {
@@ -51,7 +52,7 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
 
   async function pushProject() {
     const { project, survey } = buildProject();
-    const [result] = await field.push([project, survey]);
+    const [result] = await field.pushRecords([project, survey]);
     return { project, survey, version: result.current.version };
   }
 
@@ -77,13 +78,13 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
       createdAt: 1,
       revoked: false,
     };
-    await field.push([media, report]);
+    await field.pushRecords([media, report]);
     return { mediaId: media.id, sharePath: `/reports/${report.id}/share` };
   }
 
   async function shareReport() {
     const { mediaId, sharePath } = await pushReport();
-    await field.upload(mediaId);
+    await field.uploadFile(mediaId);
     return { sharePath, linkPath: `/r/${(await field.post(sharePath, {})).data.shareToken}` };
   }
 
@@ -132,23 +133,23 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
   });
 
   test('sends company data only to a client with another version', async () => {
-    const { companyData, companyVersion } = await field.sync();
+    const { companyData, companyVersion } = await field.postSync();
     expect(companyData.members).toHaveLength(3);
-    expect((await field.sync({ companyVersion })).companyData).toBeUndefined();
+    expect((await field.postSync({ companyVersion })).companyData).toBeUndefined();
   });
 
   test('pulls the index records after a cursor', async () => {
     const { survey, version } = await pushProject();
-    const { records } = await office.sync({ indexCursor: version });
+    const { records } = await office.postSync({ indexCursor: version });
     expect(records.map(({ record }) => record.id)).toEqual([survey.id]);
   });
 
   test('pages a pull', async () => {
     const { project, survey } = await pushProject();
     const readings = range(RECORDS_PER_PULL + 1).map((index) => buildReading(survey, index, 1));
-    for (const batch of chunk(readings, LIMITS.changesPerSync)) await field.push(batch);
-    const first = await office.sync({ projectCursors: { [project.id]: 0 } });
-    const second = await office.sync({ projectCursors: first.projectCursors });
+    for (const batch of chunk(readings, LIMITS.changesPerSync)) await field.pushRecords(batch);
+    const first = await office.postSync({ projectCursors: { [project.id]: 0 } });
+    const second = await office.postSync({ projectCursors: first.projectCursors });
     expect([first, second].map(({ records, hasMore }) => [records.length, hasMore])).toEqual([
       [RECORDS_PER_PULL, true],
       [1, false],
@@ -158,14 +159,17 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
   test('shows another company no record', async () => {
     const { project } = await pushProject();
     expect(
-      (await outsider.sync({ indexCursor: 0, projectCursors: { [project.id]: 0 } })).records,
+      (await outsider.postSync({ indexCursor: 0, projectCursors: { [project.id]: 0 } })).records,
     ).toEqual([]);
   });
 
   test('returns the loser of a conflict', async () => {
     const { project, version } = await pushProject();
-    await field.push([{ ...project, notes: 'Later', updatedAt: 20 }], version);
-    const [result] = await office.push([{ ...project, notes: 'Earlier', updatedAt: 10 }], version);
+    await field.pushRecords([{ ...project, notes: 'Later', updatedAt: 20 }], version);
+    const [result] = await office.pushRecords(
+      [{ ...project, notes: 'Earlier', updatedAt: 10 }],
+      version,
+    );
     expect(result).toMatchObject({
       status: 'conflict',
       current: { record: { notes: 'Later' } },
@@ -176,14 +180,14 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
   test('repeats the first result of a changeId', async () => {
     const { project, version } = await pushProject();
     const changes = [createChange({ ...project, notes: 'First' }, version)];
-    const { results } = await field.sync({ changes });
-    await office.push([{ ...project, notes: 'Second' }], results[0].current.version);
-    expect((await field.sync({ changes })).results).toEqual(results);
+    const { results } = await field.postSync({ changes });
+    await office.pushRecords([{ ...project, notes: 'Second' }], results[0].current.version);
+    expect((await field.postSync({ changes })).results).toEqual(results);
   });
 
   test('rejects only the invalid record of a push', async () => {
     const { survey } = await pushProject();
-    const results = await field.push(
+    const results = await field.pushRecords(
       [1, 600, 2].map((valueMm, index) => buildReading(survey, index, valueMm)),
     );
     expect(results.map(({ status }) => status)).toEqual(['applied', 'rejected', 'applied']);
@@ -191,14 +195,14 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
 
   test('rejects content of a deleted project', async () => {
     const { project, survey, version } = await pushProject();
-    await office.push([{ ...project, deleted: true }], version);
-    expect(await field.push([buildReading(survey, 0, 1)])).toMatchObject([
+    await office.pushRecords([{ ...project, deleted: true }], version);
+    expect(await field.pushRecords([buildReading(survey, 0, 1)])).toMatchObject([
       { code: 'project_deleted' },
     ]);
   });
 
   test('applies nothing and resets the cursors for a stale epoch', async () => {
-    const response = await field.sync({
+    const response = await field.postSync({
       databaseEpoch: 'stale',
       indexCursor: 9,
       changes: [createChange(buildProject().project)],
@@ -208,16 +212,16 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
 
   test('gives a repeated upload the same remoteUrl', async () => {
     const { mediaId } = await pushReport();
-    await field.upload(mediaId);
-    expect((await field.upload(mediaId)).data).toEqual({ remoteUrl: `/media/${mediaId}` });
+    await field.uploadFile(mediaId);
+    expect((await field.uploadFile(mediaId)).data).toEqual({ remoteUrl: `/media/${mediaId}` });
   });
 
   test('refuses an upload without a media record', async () => {
-    expect((await field.upload('unknown')).status).toBe(404);
+    expect((await field.uploadFile('unknown')).status).toBe(404);
   });
 
   test('serves a file only within its company', async () => {
-    const { remoteUrl } = (await field.upload((await pushReport()).mediaId)).data;
+    const { remoteUrl } = (await field.uploadFile((await pushReport()).mediaId)).data;
     const responses = await Promise.all(
       [office, outsider, anonymous].map((client) => client.get(remoteUrl)),
     );

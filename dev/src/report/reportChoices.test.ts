@@ -2,7 +2,7 @@ import {
   buildProjectContent,
   createDefaultReportChoices,
   createReportRecord,
-  findReportChoicesProblem,
+  findReportChoicesError,
   findReportToShare,
   isReportOutdated,
   listReportSectionOptions,
@@ -52,17 +52,17 @@ describe('report choices', () => {
 
   it('need more than site conditions', () => {
     const siteContent = { ...emptyContent, siteConditions: content.siteConditions };
-    expect(findReportChoicesProblem(siteContent, choices)).toContain('nothing to report yet');
+    expect(findReportChoicesError(siteContent, choices)).toContain('nothing to report yet');
   });
 
   it('need a survey', () => {
-    expect(findReportChoicesProblem(content, { ...choices, surveyIds: [] })).toBe(
+    expect(findReportChoicesError(content, { ...choices, surveyIds: [] })).toBe(
       'Choose at least one survey.',
     );
   });
 
   it('need a section besides the disclaimer', () => {
-    expect(findReportChoicesProblem(content, { ...choices, sections: ['disclaimer'] })).toBe(
+    expect(findReportChoicesError(content, { ...choices, sections: ['disclaimer'] })).toBe(
       'Turn on at least one section.',
     );
   });

@@ -44,9 +44,12 @@ export function writeEditNumber(record: SyncedRecord, editNumber: number): Synce
   }
 }
 
-/** Lists the accepted edits that are not among `keptRecords`, and that nobody saw and replaced. */
-export function listLostEdits(log: EditLog, keptRecords: readonly SyncedRecord[]): number[] {
-  const accountedNumbers = new Set([...keptRecords.map(readEditNumber), ...log.dismissedNumbers]);
+/** Lists the accepted edits that are not among `retainedRecords`, and that nobody saw and replaced. */
+export function listLostEdits(log: EditLog, retainedRecords: readonly SyncedRecord[]): number[] {
+  const accountedNumbers = new Set([
+    ...retainedRecords.map(readEditNumber),
+    ...log.dismissedNumbers,
+  ]);
   // Iterating a set also visits the items that are added meanwhile.
   for (const editNumber of accountedNumbers) {
     for (const replacedNumber of log.replacedNumbers[editNumber] ?? [])

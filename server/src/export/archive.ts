@@ -3,14 +3,14 @@ import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
-import type { Project, ProjectContent } from '@levelmark/core';
+import { getMediaFileName, type Project, type ProjectContent } from '@levelmark/core';
 import { ZipArchive } from 'archiver';
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { loadCompanyData } from '../company/companyData';
 import { readLogo } from '../company/logo';
 import type { Database } from '../database/connection';
-import { getMediaFileName, getMediaFilePath } from '../media/files';
+import { getMediaFilePath } from '../media/files';
 import { hasStoredFile, type MediaStorage } from '../media/storeMedia';
 import { loadProjectContent } from '../projects/projectContent';
 import { projectSummaries as summaries } from '../projects/schema';

@@ -39,9 +39,9 @@ test('keeps path separators in a client name out of the entry name', async ({ ad
   );
 });
 
-test('keeps a spreadsheet formula as text', async ({ admin }) => {
-  await saveTestProject(admin, { clientName: '=1+1' });
+test.for(['=1+1', '＝1+1'])('keeps the formula %s as text', async (clientName, { admin }) => {
+  await saveTestProject(admin, { clientName });
   expect(parseCsv((await downloadArchive(admin))['projects.csv'])).toMatchObject([
-    { Client: "'=1+1" },
+    { Client: `'${clientName}` },
   ]);
 });

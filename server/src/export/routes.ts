@@ -1,4 +1,4 @@
-import { formatCalendarDate } from '@levelmark/core';
+import { formatIsoDate } from '@levelmark/core';
 
 import { getCompanyId } from '../auth/access';
 import type { ServerDependencies } from '../dependencies';
@@ -14,7 +14,7 @@ export function registerExportRoutes(app: App, dependencies: ServerDependencies)
       schema: { summary: 'Download the projects, readings and files as a ZIP archive' },
     },
     async (request, reply) => {
-      const date = formatCalendarDate(dependencies.getNowMs(), 'yyyy-MM-dd');
+      const date = formatIsoDate(dependencies.getNowMs());
       return reply
         .type('application/zip')
         .header('content-disposition', `attachment; filename="levelmark-export-${date}.zip"`)

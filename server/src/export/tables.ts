@@ -1,7 +1,10 @@
 import {
   type CompanyData,
   computeElevations,
-  formatCalendarDate,
+  type CsvRow,
+  formatCsv,
+  formatCsvLines,
+  formatIsoDate,
   getDistanceUnit,
   getElevationUnit,
   type LengthUnit,
@@ -10,18 +13,12 @@ import {
   type ProjectContent,
 } from '@levelmark/core';
 import { round } from 'es-toolkit';
-import Papa from 'papaparse';
 
-const DATE_PATTERN = 'yyyy-MM-dd';
 const DECIMAL_COUNT = 4;
-// Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
-const BYTE_ORDER_MARK = '\uFEFF';
-
-type Row = (string | number | undefined)[];
 
 interface ExportTable {
   header: string[];
-  buildRows(content: ProjectContent): Row[];
+  buildRows(content: ProjectContent): CsvRow[];
 }
 
 function convertLength(lengthMm: number, unit: LengthUnit): number {
@@ -53,7 +50,7 @@ export function createProjectTable({ members }: CompanyData): ExportTable {
         project.lng,
         members.find((member) => member.id === project.assigneeId)?.name,
         surveys.length,
-        lastSurvey && formatCalendarDate(lastSurvey.date, DATE_PATTERN),
+        lastSurvey && formatIsoDate(lastSurvey.date),
         project.notes,
       ];
       return [row];
@@ -88,7 +85,7 @@ export function createReadingTable({ company }: CompanyData): ExportTable {
           project.id,
           project.clientName,
           survey.id,
-          formatCalendarDate(survey.date, DATE_PATTERN),
+          formatIsoDate(survey.date),
           survey.areaName,
           convertCoordinate(elevation.x),
           convertCoordinate(elevation.y),
@@ -102,18 +99,14 @@ export function createReadingTable({ company }: CompanyData): ExportTable {
   };
 }
 
-function formatLines(rows: Row[]): string {
-  return `${Papa.unparse(rows, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
-}
-
 /** Yields the CSV text of `table`, one project at a time. */
 export async function* generateCsv(
   table: ExportTable,
   projects: AsyncIterable<ProjectContent>,
 ): AsyncGenerator<string> {
-  yield BYTE_ORDER_MARK + formatLines([table.header]);
+  yield formatCsv([table.header]);
   for await (const content of projects) {
     const rows = table.buildRows(content);
-    if (rows.length > 0) yield formatLines(rows);
+    if (rows.length > 0) yield formatCsvLines(rows);
   }
 }

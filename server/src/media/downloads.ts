@@ -1,9 +1,9 @@
-import type { Media } from '@levelmark/core';
+import { getMediaFileName, type Media } from '@levelmark/core';
 import type { FastifyReply } from 'fastify';
 
 import type { Executor } from '../database/connection';
 import { findRecord } from '../sync/recordQueries';
-import { getMediaFileName, getProjectDirectory } from './files';
+import { getProjectDirectory } from './files';
 import { hasStoredFile } from './storeMedia';
 
 export async function findUploadedMedia(

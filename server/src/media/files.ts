@@ -2,18 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { glob, mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import type { Media } from '@levelmark/core';
+import { getMediaFileName, type Media } from '@levelmark/core';
 import { millisecondsInDay } from 'date-fns/constants';
 
 // On the media volume, so that a finished upload is moved by an atomic rename.
 const TEMPORARY_DIRECTORY_NAME = 'incoming';
 const TEMPORARY_FILE_LIFETIME_MS = millisecondsInDay;
-
-const FILE_EXTENSIONS: Record<Media['contentType'], string> = {
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'application/pdf': 'pdf',
-};
 
 /** The directory of all stored files, without unfinished uploads. */
 export function getCompaniesDirectory(mediaDirectory: string): string {
@@ -25,10 +19,6 @@ export function getProjectDirectory(
   { companyId, projectId }: Pick<Media, 'companyId' | 'projectId'>,
 ): string {
   return join(getCompaniesDirectory(mediaDirectory), companyId, projectId);
-}
-
-export function getMediaFileName(media: Media): string {
-  return `${media.id}.${FILE_EXTENSIONS[media.contentType]}`;
 }
 
 export function getMediaFilePath(mediaDirectory: string, media: Media): string {

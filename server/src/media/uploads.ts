@@ -1,7 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
-import { ApiError, LIMITS } from '@levelmark/core';
+import { ApiError, LIMITS, UPLOAD_LIMIT_MESSAGE } from '@levelmark/core';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromFile } from 'file-type';
 
@@ -18,8 +18,7 @@ export interface UploadedFile {
 }
 
 function createSizeError(): ApiError {
-  const megabyteCount = LIMITS.uploadBytes / 1024 ** 2;
-  return new ApiError('limit_exceeded', `A file can be at most ${megabyteCount} MB.`);
+  return new ApiError('limit_exceeded', UPLOAD_LIMIT_MESSAGE);
 }
 
 /** A failed system call, such as a write to a full disk, is the server's fault; the rest is the client's. */

@@ -1,5 +1,5 @@
 import {
-  normalizeSearchText,
+  listSearchWords,
   type Project,
   type ProjectTableQuery,
   type ProjectTableResponse,
@@ -18,7 +18,7 @@ const SORT_ORDERS: Record<ProjectTableQuery['sort'], SQL> = {
 };
 
 function buildFilter(companyId: string, query: ProjectTableQuery, nowMs: number): SQL | undefined {
-  const words = normalizeSearchText(query.search).match(/\S+/g) ?? [];
+  const words = listSearchWords(query.search);
   return and(
     eq(summaries.companyId, companyId),
     query.status === 'active'

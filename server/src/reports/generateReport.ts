@@ -6,7 +6,7 @@ import {
   ApiError,
   buildReportDocument,
   createReportRecord,
-  findReportChoicesProblem,
+  findReportChoicesError,
   getMediaPath,
   type Media,
   type Member,
@@ -49,7 +49,7 @@ async function loadReportInput(
     'project',
   );
   assertNotDeleted(content.project);
-  const problem = findReportChoicesProblem(content, choices);
+  const problem = findReportChoicesError(content, choices);
   if (problem !== null) throw new ApiError('invalid_request', problem);
 
   const logo = await readLogo(dependencies, member.companyId);

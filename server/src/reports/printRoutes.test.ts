@@ -12,9 +12,11 @@ import { buildSampleHouse, SAMPLE_HOUSE } from '@levelmark/dev/seed/sampleHouse'
 import { type ApiClient, readSuccessBody, signIn } from '@levelmark/dev/testing/apiClient';
 import { readPdfPages } from '@levelmark/dev/testing/readPdf';
 import { startTestServer } from '@levelmark/dev/testing/startTestServer';
-import { sumBy } from 'es-toolkit';
+import { sql } from 'drizzle-orm';
+import { range, sumBy } from 'es-toolkit';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 
+import { runTransaction } from '../database/connection';
 import { loadProjectContent } from '../projects/projectContent';
 
 const server = await startTestServer();
@@ -112,4 +114,17 @@ it('names the missing setting when the server has no Chromium', async () => {
     code: 'service_unavailable',
     message: expect.stringContaining('CHROMIUM_PATH'),
   });
+});
+
+it('answers 503 while 2 reports run and 8 wait', async () => {
+  const { firstResponse, requests } = await runTransaction(server.database, async (transaction) => {
+    // The lock holds each running report at its first query.
+    await transaction.execute(sql`lock table records`);
+    const requests = range(11).map(() =>
+      requestReport(office, sampleContent, { surveyIds: ['unknown'], sections: [] }),
+    );
+    return { firstResponse: await Promise.race(requests), requests };
+  });
+  await Promise.all(requests);
+  expect(firstResponse.status).toBe(503);
 });

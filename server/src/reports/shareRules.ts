@@ -1,6 +1,13 @@
 import { randomInt } from 'node:crypto';
 
-import { ApiError, LIMITS, type Project, type Report, type ShareResponse } from '@levelmark/core';
+import {
+  ApiError,
+  getReportLinkState,
+  LIMITS,
+  type Project,
+  type Report,
+  type ShareResponse,
+} from '@levelmark/core';
 import { millisecondsInDay } from 'date-fns/constants';
 
 // Letters and digits only: messaging apps cut trailing punctuation from a link.
@@ -17,8 +24,11 @@ function createShareToken(): string {
 }
 
 export function hasLiveLink(report: Report, nowMs: number): report is SharedReport {
-  const { deleted, revoked, shareToken, shareExpiresAt = 0 } = report;
-  return !deleted && !revoked && shareToken !== undefined && nowMs < shareExpiresAt;
+  return (
+    !report.deleted &&
+    report.shareToken !== undefined &&
+    getReportLinkState(report, nowMs) === 'live'
+  );
 }
 
 /** Returns `report` itself while its link is live, and otherwise a copy with a new link. */

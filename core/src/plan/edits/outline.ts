@@ -47,13 +47,13 @@ export function translateWall(
   createId: CreateId,
 ): Vertex[] {
   const otherWalls = listWallsAfter(outline, wall);
-  const listKeptVertices = (vertex: Vertex, neighbor: Wall | undefined): Vertex[] =>
+  const listRetainedVertices = (vertex: Vertex, neighbor: Wall | undefined): Vertex[] =>
     neighbor && areSegmentsParallel(wall, neighbor) ? [{ ...vertex, id: createId() }] : [];
   return outline.flatMap((vertex) => {
     if (vertex.id === wall.start.id)
-      return [...listKeptVertices(vertex, otherWalls.at(-1)), translateVertex(vertex, offset)];
+      return [...listRetainedVertices(vertex, otherWalls.at(-1)), translateVertex(vertex, offset)];
     if (vertex.id === wall.end.id)
-      return [translateVertex(vertex, offset), ...listKeptVertices(vertex, otherWalls[0])];
+      return [translateVertex(vertex, offset), ...listRetainedVertices(vertex, otherWalls[0])];
     return [vertex];
   });
 }

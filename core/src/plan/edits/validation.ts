@@ -1,5 +1,5 @@
 import { LIMITS } from '../../api/limits';
-import { getBounds, isPointInBounds } from '../../geometry/bounds';
+import { getExtent, isPointInBounds } from '../../geometry/bounds';
 import { isSimplePolygon } from '../../geometry/polygon';
 import { listWalls } from '../../geometry/walls';
 import type { SurveyContent } from '../../records/content';
@@ -11,8 +11,7 @@ import { getPhotoPinBounds } from '../drawing';
 export const CROSSING_WALLS_ERROR = 'Walls can’t cross or double back on each other';
 
 export function findExtentError(points: readonly Point[]): string | undefined {
-  const { minX, minY, maxX, maxY } = getBounds(points);
-  const isTooLarge = Math.max(maxX - minX, maxY - minY) > LIMITS.planExtentM;
+  const isTooLarge = getExtent(points) > LIMITS.planExtentM;
   return isTooLarge ? `A plan can be at most ${LIMITS.planExtentM} m (656 ft) across` : undefined;
 }
 
@@ -26,17 +25,17 @@ function findOrphanError(
   { survey, plan, readings, wallProfiles }: SurveyContent,
   outline: readonly Vertex[],
 ): string | undefined {
-  const keptVertexIds = new Set(outline.map(({ id }) => id));
-  for (const { id } of plan.outline.filter((vertex) => !keptVertexIds.has(vertex.id))) {
+  const retainedVertexIds = new Set(outline.map(({ id }) => id));
+  for (const { id } of plan.outline.filter((vertex) => !retainedVertexIds.has(vertex.id))) {
     if (id === survey.referenceNodeId)
       return 'This corner is the reference point, so it has to stay';
     if (readings.some(({ nodeId }) => nodeId === id))
       return 'This corner has a reading. Clear it in Elevations first.';
   }
-  const keptWallKeys = new Set(listWalls(outline).map(({ wallKey }) => wallKey));
+  const retainedWallKeys = new Set(listWalls(outline).map(({ wallKey }) => wallKey));
   const profiledWall = listWalls(plan.outline).find(
     ({ wallKey }) =>
-      !keptWallKeys.has(wallKey) &&
+      !retainedWallKeys.has(wallKey) &&
       wallProfiles.some((profile) => profile.wallKey === wallKey && profile.stations.length > 0),
   );
   return profiledWall && `Wall ${profiledWall.label} has a profile. Delete it in Walls first.`;

@@ -26,8 +26,8 @@ const FONT_SIZE_PX = 11;
 const LABEL_HEIGHT_PX = 16;
 const LABEL_PADDING_PX = 3;
 const TICK_RADIUS_PX = 4;
-/** Positions along the line for a label whose middle position is under a marker. */
-const FALLBACK_LABEL_FRACTIONS = [0.35, 0.65, 0.2, 0.8, 0, 1];
+/** Positions along the line, best first. Those beyond its ends serve a short, crowded wall. */
+const LABEL_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8, 0, 1, -0.15, 1.15];
 
 /** A wall's dimension line and label, in screen pixels. */
 interface Dimension<Measured extends Segment> {
@@ -72,11 +72,10 @@ function measureWall<Measured extends Segment>(
       bounds: getBounds(cornerOffsets.map((corner) => addPoints(labelCenter, corner))),
     };
   };
-  const middlePosition = positionLabel(0.5);
-  const freePosition = [middlePosition, ...FALLBACK_LABEL_FRACTIONS.map(positionLabel)].find(
+  const freePosition = LABEL_FRACTIONS.map(positionLabel).find(
     ({ bounds }) => !obstacles.some((obstacle) => areBoundsOverlapping(bounds, obstacle)),
   );
-  return { wall, line, text, labelWidthPx, labelAngleDeg, ...(freePosition ?? middlePosition) };
+  return { wall, line, text, labelWidthPx, labelAngleDeg, ...(freePosition ?? positionLabel(0.5)) };
 }
 
 /** Lays out the dimensions of consecutive `walls` on their outer side. Longer walls win the space. */

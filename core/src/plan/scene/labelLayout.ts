@@ -35,7 +35,7 @@ export function estimateLinesSize(lines: readonly string[], fontSize: number): S
 }
 
 /** Breaks `text` between words. A word longer than `maxWidthPx` keeps a line of its own. */
-export function wrapText(text: string, fontSize: number, maxWidthPx: number): string[] {
+export function wrapLabelText(text: string, fontSize: number, maxWidthPx: number): string[] {
   const lines: string[] = [];
   for (const word of text.match(/\S+/g) ?? []) {
     const lastLine = lines.at(-1);

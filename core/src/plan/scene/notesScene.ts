@@ -4,7 +4,7 @@ import type { Scene } from '../../scene/primitives';
 import { convertToScreen, type Viewport } from '../../scene/viewport';
 import { PALETTE } from '../../theme/palette';
 import { filterItemsByKind, getItemPosition } from '../drawing';
-import { estimateLinesSize, type ItemLabel, listCentersAround, wrapText } from './labelLayout';
+import { estimateLinesSize, type ItemLabel, listCentersAround, wrapLabelText } from './labelLayout';
 import { buildTranslation, MARKER_RADIUS_PX } from './markersScene';
 
 const MAX_LINE_WIDTH_PX = 130;
@@ -44,7 +44,11 @@ export function buildNoteIconsScene(planItems: readonly PlanItem[], viewport: Vi
 
 export function listNoteLabels(planItems: readonly PlanItem[], viewport: Viewport): ItemLabel[] {
   return filterItemsByKind(planItems, 'note').map((note) => {
-    const lines = wrapText(getExcerpt(note.text ?? ''), LABEL_STYLE.fontSize, MAX_LINE_WIDTH_PX);
+    const lines = wrapLabelText(
+      getExcerpt(note.text ?? ''),
+      LABEL_STYLE.fontSize,
+      MAX_LINE_WIDTH_PX,
+    );
     const anchor = convertToScreen(getItemPosition(note), viewport);
     const size = estimateLinesSize(lines, LABEL_STYLE.fontSize);
     const centers = listCentersAround(anchor, size, MARKER_RADIUS_PX + 1);

@@ -7,7 +7,7 @@ import { buildPolygonPath, type Scene } from '../../scene/primitives';
 import type { Viewport } from '../../scene/viewport';
 import { PALETTE } from '../../theme/palette';
 import { filterItemsByKind } from '../drawing';
-import { estimateLinesSize, type ItemLabel, layOutLabels, wrapText } from './labelLayout';
+import { estimateLinesSize, type ItemLabel, layOutLabels, wrapLabelText } from './labelLayout';
 import { convertAllToScreen } from './screenPoints';
 
 const FONT_SIZE_PX = 11;
@@ -34,7 +34,7 @@ export function listRoomLabels(planItems: readonly PlanItem[], viewport: Viewpor
   return filterItemsByKind(planItems, 'room').flatMap((room) => {
     const polygon = convertAllToScreen(room.points, viewport);
     const { minX, minY, maxX, maxY } = getBounds(polygon);
-    const lines = wrapText(room.label, FONT_SIZE_PX, maxX - minX);
+    const lines = wrapLabelText(room.label, FONT_SIZE_PX, maxX - minX);
     const { widthPx, heightPx } = estimateLinesSize(lines, FONT_SIZE_PX);
     if (lines.length === 0 || widthPx > maxX - minX) return [];
 

@@ -23,7 +23,7 @@ import {
   createText,
   TEXT_STYLES,
 } from '../layout/text';
-import { formatSurveyLabel, getSurveyCredentials, type ReportContext } from '../reportContext';
+import { formatSurveyLabel, getSurveyProvenance, type ReportContext } from '../reportContext';
 
 const DISCLAIMER_PADDING_PX = 18;
 
@@ -88,12 +88,12 @@ function createExplanation({ term, text }: Explanation, widthPx: number): Block 
 }
 
 function listMethodCells(content: SurveyContent, context: ReportContext): string[] {
-  const credentials = getSurveyCredentials(content.survey, context);
+  const provenance = getSurveyProvenance(content.survey, context);
   return [
     formatSurveyLabel(content.survey),
-    credentials.technician,
-    compact([credentials.instrument, credentials.serial]).join('\n'),
-    credentials.calibrationDate,
+    provenance.technician,
+    compact([provenance.instrument, provenance.serial]).join('\n'),
+    provenance.calibrationDate,
     hasOutline(content) ? PLAN_SOURCE_LABELS[content.plan.source] : '',
   ];
 }

@@ -20,7 +20,7 @@ import {
   TEXT_STYLES,
   type TextStyle,
 } from '../layout/text';
-import { getSurveyCredentials, type ReportContext } from '../reportContext';
+import { getSurveyProvenance, type ReportContext } from '../reportContext';
 import type { ReportTopos } from '../reportTopos';
 import { createCoverSummary } from './coverSummary';
 
@@ -63,7 +63,7 @@ function createBanner({ company, content, widthPx }: ReportContext): Block {
 
 function createSurveyDetails(context: ReportContext): Block[] {
   const { survey } = context.latestSurvey;
-  const { technician, instrument, serial, calibrationDate } = getSurveyCredentials(survey, context);
+  const { technician, instrument, serial, calibrationDate } = getSurveyProvenance(survey, context);
   const details = [
     { label: 'Survey date', value: formatCalendarDate(survey.date) },
     { label: 'Technician', value: technician },

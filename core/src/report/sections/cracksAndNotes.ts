@@ -1,13 +1,13 @@
 import { compact } from 'es-toolkit';
 
-import { getBounds, getBoundsCenter } from '../../geometry/bounds';
+import { getLocationName } from '../../photos/location';
 import {
   formatCrackWidthStatus,
   getCrackLengthM,
   listCracks,
   listEarlierCrackWidths,
 } from '../../plan/cracks';
-import { filterItemsByKind } from '../../plan/drawing';
+import { filterItemsByKind, getItemCenter } from '../../plan/drawing';
 import type { UnitSystem } from '../../records/company';
 import type { SurveyContent } from '../../records/content';
 import { CRACK_TYPE_LABELS, type PlanItem } from '../../records/planItem';
@@ -19,7 +19,7 @@ import { attachHeading, type Block } from '../layout/blocks';
 import { getFlowHeightPx } from '../layout/pagination';
 import { createTable, type TableColumn } from '../layout/table';
 import { createHeading, createPageTitle, createSectionTitle } from '../layout/text';
-import { describeLocation, formatSurveyLabel, type ReportContext } from '../reportContext';
+import { formatSurveyLabel, type ReportContext } from '../reportContext';
 import type { ReportTopos } from '../reportTopos';
 import { buildCrackMap } from './crackMap';
 
@@ -46,7 +46,7 @@ function hasLongNote({ text = '' }: PlanItem): boolean {
 }
 
 function describeItemLocation(item: PlanItem, content: SurveyContent): string {
-  return describeLocation(getBoundsCenter(getBounds(item.points)), content);
+  return getLocationName(getItemCenter(item), content);
 }
 
 function listCrackCells(crack: PlanItem, series: ReportSeries, units: UnitSystem): string[] {

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { getBounds } from '../../geometry/bounds';
+import { getLocationName } from '../../photos/location';
 import { buildOutlineScene } from '../../plan/scene/outlineScene';
 import type { SurveyContent } from '../../records/content';
 import type { PhotoPin } from '../../records/photoPin';
@@ -15,7 +16,6 @@ import {
   stackBlocks,
 } from '../layout/blocks';
 import { createText, TEXT_STYLES } from '../layout/text';
-import { describeLocation } from '../reportContext';
 import type { ReportImage } from '../reportPhotos';
 import { createPinIcon, ICON_COLUMN_WIDTH_PX } from './planLegend';
 
@@ -90,7 +90,7 @@ export function createPhotoCard(card: PhotoCard, photoSize: Size): Block {
   const textWidthPx = getTextWidthPx(photoSize.widthPx);
   const label = compact([
     `Pin ${pin.pinNumber}`,
-    describeLocation(pin, content),
+    getLocationName(pin, content),
     pin.mediaIds.length > 1 && `${photoIndex + 1} of ${pin.mediaIds.length}`,
   ]);
   const text = stackBlocks([

@@ -1,5 +1,7 @@
-import { chunk, sortBy, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 
+import { countSurveyPhotos } from '../../photos/pinPhotos';
+import { listPhotoPins } from '../../photos/projectPhotos';
 import type { SurveyContent } from '../../records/content';
 import type { PhotoPin } from '../../records/photoPin';
 import { formatCount } from '../../units/format';
@@ -60,11 +62,11 @@ function buildSurveyPhotos(
       photoIndex,
       image: images.get(mediaId),
     }));
-  const pins = content.photoPins.filter(({ mediaIds }) => mediaIds.length > 0);
+  const pins = listPhotoPins(content).filter(({ mediaIds }) => mediaIds.length > 0);
 
   const blocks: Block[] = [];
   let cards: PhotoCard[] = [];
-  for (const pin of sortBy(pins, ['pinNumber'])) {
+  for (const pin of pins) {
     if (createCaption(pin, getCardWidthPx(context)).heightPx <= MAX_CAPTION_HEIGHT_PX) {
       cards.push(...listCards(pin));
       continue;
@@ -79,7 +81,7 @@ function buildSurveyPhotos(
   }
   blocks.push(...createPhotoRows(cards, context));
 
-  const photoCount = sumBy(pins, ({ mediaIds }) => mediaIds.length);
+  const photoCount = countSurveyPhotos(content);
   const subtitle = `${formatSurveyLabel(content.survey)} · ${formatCount(photoCount, 'photo')}`;
   return attachHeading(createSectionTitle('Photos', subtitle, context.widthPx), blocks);
 }

@@ -2,6 +2,7 @@ import { compact, round } from 'es-toolkit';
 
 import { formatCorrection } from '../../elevations/corrections';
 import { listForeignReadings } from '../../elevations/reference';
+import { getLocationName } from '../../photos/location';
 import type { SurveyComparison } from '../../topo/comparison';
 import { describeComparison, formatComparisonPeriod } from '../../topo/comparisonText';
 import { listTopoFigures } from '../../topo/figures';
@@ -16,7 +17,7 @@ import { addTopMargin, type Block, createSceneBlock } from '../layout/blocks';
 import { createFigure, createGrid, createWarning, type ReportFigure } from '../layout/figures';
 import { createDefinitions } from '../layout/table';
 import { createPageTitle } from '../layout/text';
-import { describeLocation, formatSurveyLabel, type ReportContext } from '../reportContext';
+import { formatSurveyLabel, type ReportContext } from '../reportContext';
 import type { ReportTopos } from '../reportTopos';
 import type { DrawingPage } from './drawingPage';
 
@@ -75,7 +76,7 @@ function createElevationPage(topo: Topo, topos: ReportTopos, context: ReportCont
   const { survey, readings, corrections } = topo.content;
   const unit = getElevationUnit(units);
   const interval = `${round(topo.scale.intervalMm / MM_PER_UNIT[unit], 3)} ${unit}`;
-  const referenceRoom = topo.reference ? describeLocation(topo.reference, topo.content) : '';
+  const referenceRoom = topo.reference ? getLocationName(topo.reference, topo.content) : '';
   const usedCorrections = corrections
     .filter(({ id }) => readings.some(({ correctionId }) => correctionId === id))
     .map((correction) => formatCorrection(correction, units));

@@ -1,19 +1,9 @@
-import { filterRecordsByType, type Media } from '@levelmark/core';
+import { filterRecordsByType, getMediaFileName, type Media } from '@levelmark/core';
 
 import type { RecordEntry } from '../store/entry';
 import type { SyncContext } from '../sync/syncContext';
 
-const FILE_EXTENSIONS: Record<Media['contentType'], string> = {
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'application/pdf': 'pdf',
-};
-
 type MediaFile = Pick<Media, 'id' | 'contentType'>;
-
-export function getMediaFileName({ id, contentType }: MediaFile): string {
-  return `${id}.${FILE_EXTENSIONS[contentType]}`;
-}
 
 export function getMemberDirectory({ replica }: SyncContext): string {
   return `media/${replica.store.getState().account.member.id}`;

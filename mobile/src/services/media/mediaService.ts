@@ -1,4 +1,10 @@
-import { LIMITS, type Media, PHOTO_JPEG_OPTIONS, UNDERLAY_MAX_SIDE_PX } from '@levelmark/core';
+import {
+  LIMITS,
+  type Media,
+  PHOTO_JPEG_OPTIONS,
+  UNDERLAY_MAX_SIDE_PX,
+  UPLOAD_LIMIT_MESSAGE,
+} from '@levelmark/core';
 
 import type { JpegOptions } from '../adapters/imageProcessor';
 import { UserFacingError } from '../api/requestErrors';
@@ -49,7 +55,7 @@ export async function importMedia(
   });
   if (byteCount > LIMITS.uploadBytes) {
     await fileSystem.deleteFile(localPath);
-    throw new UserFacingError(`A file can be at most ${LIMITS.uploadBytes / 1024 ** 2} MB.`);
+    throw new UserFacingError(UPLOAD_LIMIT_MESSAGE);
   }
   const { companyId } = context.replica.store.getState().account.member;
   return {

@@ -1,4 +1,4 @@
-import type { Media } from '@levelmark/core';
+import { getMediaFileName, type Media } from '@levelmark/core';
 
 import { postMedia } from '../api/endpoints';
 import { hasErrorCode, isConnectionError, UserFacingError } from '../api/requestErrors';
@@ -7,7 +7,7 @@ import { hasFailedUpload, hasUnsentFile } from '../store/entry';
 import { recordActions } from '../store/recordsSlice';
 import { selectLocalWork } from '../store/syncSelectors';
 import type { SyncContext } from '../sync/syncContext';
-import { getLocalPath, getMediaFileName, listMedia } from './mediaFiles';
+import { getLocalPath, listMedia } from './mediaFiles';
 
 /** The server takes a file only once it has the media record. */
 function selectQueuedUploads(state: ReplicaState): Media[] {

@@ -90,10 +90,13 @@ export async function openReplicaStorage(
   async function removeEvictedCursors({ downloads }: CheckpointState): Promise<void> {
     if (difference(Object.keys(storedCheckpoint.downloads), Object.keys(downloads)).length === 0)
       return;
-    const keptDownloads = Object.entries(storedCheckpoint.downloads).filter(
+    const retainedDownloads = Object.entries(storedCheckpoint.downloads).filter(
       ([projectId]) => projectId in downloads,
     );
-    await writeCheckpoint({ ...storedCheckpoint, downloads: Object.fromEntries(keptDownloads) });
+    await writeCheckpoint({
+      ...storedCheckpoint,
+      downloads: Object.fromEntries(retainedDownloads),
+    });
   }
 
   return {

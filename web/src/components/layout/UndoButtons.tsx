@@ -1,8 +1,8 @@
+import type { SurveyEditor } from '@levelmark/core';
 import { Group } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { mdiRedo, mdiUndo } from '@mdi/js';
 import type { ReactElement } from 'react';
-import type { SurveyEditor } from '../../services/sync/useSurveyEditor';
 import { IconButton } from '../common/IconButton';
 
 export function UndoButtons({ editor }: { editor: SurveyEditor }): ReactElement {

@@ -1,7 +1,7 @@
 import {
   type Equipment,
   equipmentRequestSchema,
-  formatCalendarDate,
+  formatIsoDate,
   getCalendarDate,
 } from '@levelmark/core';
 import { TextInput } from '@mantine/core';
@@ -32,7 +32,7 @@ export function EquipmentModal({ item, onClose }: EquipmentModalProps): ReactEle
     initialValues: {
       name: item?.name ?? '',
       serial: item?.serial ?? '',
-      calibratedOn: item ? formatCalendarDate(item.calibratedOn, 'yyyy-MM-dd') : '',
+      calibratedOn: item ? formatIsoDate(item.calibratedOn) : '',
     },
     validate: schemaResolver(equipmentFormSchema, { sync: true }),
   });

@@ -1,6 +1,5 @@
-import type { ProjectContent, SurveyContent } from '@levelmark/core';
+import type { ProjectContent, SurveyContent, SurveyEditor } from '@levelmark/core';
 import { useOutletContext } from 'react-router';
-import type { SurveyEditor } from '../../services/sync/useSurveyEditor';
 
 export interface ProjectContext {
   projectContent: ProjectContent;

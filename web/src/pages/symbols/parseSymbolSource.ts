@@ -8,7 +8,7 @@ import { fitSymbolPath, type SymbolPathResult } from './fitSymbolPath';
 const SHAPE_SELECTOR = 'path, rect, circle, ellipse, polygon, polyline, line';
 const UNSUPPORTED_SELECTOR = 'text, image, use, foreignObject';
 const TEMPLATE_SELECTOR = 'defs, clipPath, mask, marker, pattern, symbol';
-const MIN_PAPER_LUMINANCE = 0.9;
+const MIN_BACKGROUND_LUMINANCE = 0.9;
 
 function listDrawnElements(svg: Element, selector: string): SVGGraphicsElement[] {
   return [...svg.querySelectorAll<SVGGraphicsElement>(selector)].filter(
@@ -27,8 +27,8 @@ function isLine(shape: Element): boolean {
   return !isFilled(shape) && getComputedStyle(shape).stroke !== 'none';
 }
 
-function isPaperColored(shape: Element): boolean {
-  return luminance(getComputedStyle(shape).fill) >= MIN_PAPER_LUMINANCE;
+function isBackgroundColored(shape: Element): boolean {
+  return luminance(getComputedStyle(shape).fill) >= MIN_BACKGROUND_LUMINANCE;
 }
 
 function getTransformedPath(shape: SVGGraphicsElement): string {
@@ -45,9 +45,9 @@ function mergeShapes(svg: Element): SymbolPathResult {
     };
   }
   // Under the even-odd rule a white shape on top cuts a hole, but a white background would invert.
-  const inkedShapes = dropWhile(shapes.filter(isFilled), isPaperColored);
-  if (inkedShapes.length === 0) return { error: 'This drawing has no dark or colored shape.' };
-  return fitSymbolPath(inkedShapes.map(getTransformedPath).join(''));
+  const foregroundShapes = dropWhile(shapes.filter(isFilled), isBackgroundColored);
+  if (foregroundShapes.length === 0) return { error: 'This drawing has no dark or colored shape.' };
+  return fitSymbolPath(foregroundShapes.map(getTransformedPath).join(''));
 }
 
 /** Reduces path data, or the markup of an SVG file, to one path in the symbol box. */

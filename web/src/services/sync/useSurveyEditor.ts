@@ -4,7 +4,9 @@ import {
   type HistoryResult,
   recordUndoStep,
   redoLastStep,
+  SKIPPED_STEP_MESSAGE,
   type SurveyContent,
+  type SurveyEditor,
   type SyncedRecord,
   undoLastStep,
 } from '@levelmark/core';
@@ -14,15 +16,6 @@ import { showErrorToast } from '../../components/common/toasts';
 import { type RootState, useAppDispatch } from '../store';
 import { saveRecords } from './saveRecords';
 import { selectProjectRecords } from './selectors';
-
-export interface SurveyEditor {
-  /** Saves `edit` as one undo step. Returns false when it was refused. */
-  saveEdit: (edit: readonly SyncedRecord[]) => boolean;
-  canUndo: boolean;
-  canRedo: boolean;
-  undoEdit: () => void;
-  redoEdit: () => void;
-}
 
 export function useSurveyEditor(content: SurveyContent): SurveyEditor {
   const dispatch = useAppDispatch();
@@ -41,8 +34,7 @@ export function useSurveyEditor(content: SurveyContent): SurveyEditor {
   }
 
   function applyHistoryResult(result: HistoryResult): void {
-    if (result.edit.length === 0)
-      showErrorToast('That step was skipped, because someone has edited it since.');
+    if (result.edit.length === 0) showErrorToast(SKIPPED_STEP_MESSAGE);
     if (dispatch(saveRecords(result.edit))) setHistory(result.history);
   }
 

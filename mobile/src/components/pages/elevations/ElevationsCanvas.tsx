@@ -2,9 +2,8 @@ import {
   buildNodeCursorScene,
   buildNodeHaloScene,
   buildReadingsScene,
-  createElevationScale,
   createPositionNode,
-  findNearestNode,
+  findNearestPoint,
   findNearestWalls,
   formatWallDistances,
   getDistance,
@@ -39,18 +38,13 @@ export function ElevationsCanvas({ selection, actions }: ElevationsCanvasProps):
   const { grid, selectedNode, selectNode, addNode } = selection;
   const { viewport } = canvas;
 
-  const readingsScene = useMemo(() => {
-    const valuesMm = grid.elevations
-      .filter(({ isExcluded }) => !isExcluded)
-      .map(({ valueMm }) => valueMm);
-    return buildReadingsScene(grid, viewport, {
-      scale: createElevationScale(valuesMm, contourIntervalMm),
-      units,
-    });
-  }, [grid, viewport, contourIntervalMm, units]);
+  const readingsScene = useMemo(
+    () => buildReadingsScene(grid, viewport, { contourIntervalMm, units }),
+    [grid, viewport, contourIntervalMm, units],
+  );
 
   const findNodeNear = (point: Point, radiusPx: number): SurveyNode | undefined => {
-    const node = findNearestNode(grid.route, point);
+    const node = findNearestPoint(grid.route, point);
     return node && getDistance(node, point) * viewport.pxPerM <= radiusPx ? node : undefined;
   };
 

@@ -59,12 +59,12 @@ export function NewSurveySheet({ projectContent, onClose }: NewSurveySheetProps)
   const startSurvey = (): void => {
     setIsSubmitted(true);
     if (source) {
-      const keptCorrections = source.corrections.filter(
+      const retainedCorrections = source.corrections.filter(
         ({ id }) => !droppedCorrectionIds.includes(id),
       );
       const { survey, records } = createFollowUpSurvey(
         source,
-        keptCorrections,
+        retainedCorrections,
         getCreationContext(),
       );
       saveAndOpenSurvey(survey, records, source.plan.outline.length > 0 ? 'elevations' : 'plan');

@@ -5,9 +5,8 @@ import {
   formatCrackWidth,
   formatCrackWidthStatus,
   formatLength,
-  getBounds,
-  getBoundsCenter,
   getCrackLengthM,
+  getItemCenter,
   listEarlierCrackWidths,
   listEarlierSurveys,
   type PlanItem,
@@ -44,9 +43,7 @@ export function CrackCard({ crack, content, surveys }: CrackCardProps): ReactEle
           <AppText variant="bodyStrong">
             {crack.crackType ? `${CRACK_TYPE_LABELS[crack.crackType]} crack` : 'Crack'}
           </AppText>
-          <AppText variant="caption">
-            {describePlanLocation(getBoundsCenter(getBounds(crack.points)), content)}
-          </AppText>
+          <AppText variant="caption">{describePlanLocation(getItemCenter(crack), content)}</AppText>
         </View>
         <Icon name="map-marker-radius-outline" color={COLORS.selection} />
       </View>

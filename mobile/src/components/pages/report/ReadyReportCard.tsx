@@ -2,7 +2,7 @@ import {
   buildSurveyThumbnailScene,
   describeReportFile,
   formatElapsedTime,
-  listChosenSurveys,
+  listSelectedSurveys,
   type ProjectContent,
   type Report,
 } from '@levelmark/core';
@@ -33,7 +33,7 @@ export function ReadyReportCard({
 }: ReadyReportCardProps): ReactElement {
   const { company } = useCompanyData();
   const nowMs = useNowMs();
-  const survey = listChosenSurveys(content, report.surveyIds).at(-1);
+  const survey = listSelectedSurveys(content, report.surveyIds).at(-1);
   const scene = useMemo(
     () => (survey ? buildSurveyThumbnailScene(survey, THUMBNAIL_SIZE, company) : []),
     [survey, company],

@@ -1,6 +1,6 @@
 import {
   createDefaultReportChoices,
-  findReportChoicesProblem,
+  findReportChoicesError,
   findReportToShare,
   getReportChoices,
   isReportOutdated,
@@ -45,7 +45,7 @@ export function ReportPage({ content }: { content: ProjectContent }): ReactEleme
       generatedReport && !isReportOutdated(generatedReport, content) ? generatedReport : undefined,
     [generatedReport, content],
   );
-  const problem = findReportChoicesProblem(content, choices);
+  const problem = findReportChoicesError(content, choices);
 
   function changeChoices(nextChoices: ReportChoices): void {
     cancelReport();
@@ -56,8 +56,7 @@ export function ReportPage({ content }: { content: ProjectContent }): ReactEleme
   function regenerateReport(report: Report): void {
     const reportChoices = getReportChoices(report, content);
     changeChoices(reportChoices);
-    if (findReportChoicesProblem(content, reportChoices) === null)
-      void generateReport(reportChoices);
+    if (findReportChoicesError(content, reportChoices) === null) void generateReport(reportChoices);
   }
 
   function renderStatus(): ReactNode {

@@ -7,25 +7,17 @@ import {
   type ProjectContent,
   type Report,
   REPORT_LINK_LABELS,
+  REPORT_LINK_TONES,
   REPORT_OUTDATED_MESSAGE,
-  type ReportLinkState,
 } from '@levelmark/core';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import type { Tone } from '../../../constants/theme';
 import { ActionSheet, type SheetAction } from '../../common/ActionSheet';
 import { Chip } from '../../common/Chip';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
 import { ListRow } from '../../common/ListRow';
 import { useNowMs } from '../../common/useNowMs';
-
-const LINK_TONES: Record<ReportLinkState, Tone> = {
-  notShared: 'neutral',
-  live: 'success',
-  expired: 'warning',
-  revoked: 'danger',
-};
 
 interface ReportRowProps {
   report: Report;
@@ -89,7 +81,9 @@ export function ReportRow({
         tone={isOutdated ? 'warning' : 'brand'}
         title={title}
         subtitle={details.join('\n')}
-        trailing={<Chip label={REPORT_LINK_LABELS[linkState]} tone={LINK_TONES[linkState]} />}
+        trailing={
+          <Chip label={REPORT_LINK_LABELS[linkState]} tone={REPORT_LINK_TONES[linkState]} />
+        }
         onPress={() => setOpenSheet('actions')}
       />
       {openSheet === 'actions' && (

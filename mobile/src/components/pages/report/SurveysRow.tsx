@@ -1,4 +1,4 @@
-import { describeChosenSurveys, formatCalendarDate, toggleReportSurvey } from '@levelmark/core';
+import { describeSelectedSurveys, formatCalendarDate, toggleReportSurvey } from '@levelmark/core';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../common/Button';
@@ -15,7 +15,7 @@ export function SurveysRow({ content, choices, onChange }: ReportChoicesProps): 
     <>
       <ListRow
         icon="calendar-range"
-        {...describeChosenSurveys(content, choices)}
+        {...describeSelectedSurveys(content, choices)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

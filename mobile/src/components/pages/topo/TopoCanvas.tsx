@@ -1,12 +1,12 @@
 import {
   buildSectionLineScene,
   buildSectionTargetsScene,
-  buildSpotScene,
+  buildTopoSampleScene,
   buildTopoScene,
-  describeSpot,
+  describeTopoSample,
   getPlanBounds,
   type Point,
-  readTopoSpot,
+  sampleTopo,
   type Scene,
   type Topo,
   type TopoLayers,
@@ -36,7 +36,7 @@ export function TopoCanvas({ topo, layers, sectionTool }: TopoCanvasProps): Reac
   const { viewport } = canvas;
   const { symbols } = useCompanyData();
   const units = useUnits();
-  // The tap outlives its map, so that one spot can be read in Earlier, Change and Later.
+  // The tap outlives its map, so that one position can be read in Earlier, Change and Later.
   const [tap, setTap] = useState<{ position: Point; snapRadiusM: number }>();
   // The dots and the line of a section would cover the values.
   const hasValues = layers.readings && !sectionTool?.isActive;
@@ -50,11 +50,11 @@ export function TopoCanvas({ topo, layers, sectionTool }: TopoCanvasProps): Reac
     [topo, viewport, units, symbols, layers, hasValues],
   );
 
-  const selectSpot = (position: Point): void => {
+  const selectPosition = (position: Point): void => {
     const snapRadiusM = SNAP_RADIUS_PX / viewport.pxPerM;
-    const spot = readTopoSpot(topo, position, snapRadiusM);
-    setTap(spot && { position, snapRadiusM });
-    if (spot) AccessibilityInfo.announceForAccessibility(describeSpot(spot, units));
+    const sample = sampleTopo(topo, position, snapRadiusM);
+    setTap(sample && { position, snapRadiusM });
+    if (sample) AccessibilityInfo.announceForAccessibility(describeTopoSample(sample, units));
   };
 
   const buildOverlayScene = (): Scene => {
@@ -62,8 +62,8 @@ export function TopoCanvas({ topo, layers, sectionTool }: TopoCanvasProps): Reac
       const targets = sectionTool.section ? [] : buildSectionTargetsScene(topo.points, viewport);
       return [...targets, ...buildSectionLineScene(sectionTool.endpoints, viewport)];
     }
-    const spot = tap && readTopoSpot(topo, tap.position, tap.snapRadiusM);
-    return spot ? buildSpotScene(spot, viewport, units) : [];
+    const sample = tap && sampleTopo(topo, tap.position, tap.snapRadiusM);
+    return sample ? buildTopoSampleScene(sample, viewport, units) : [];
   };
 
   return (
@@ -82,7 +82,7 @@ export function TopoCanvas({ topo, layers, sectionTool }: TopoCanvasProps): Reac
           />
         )
       }
-      onTap={sectionTool?.isActive ? sectionTool.selectEndpoint : selectSpot}
+      onTap={sectionTool?.isActive ? sectionTool.selectEndpoint : selectPosition}
     >
       <CanvasLayer scene={mapScene} viewport={viewport} />
       <CanvasLayer scene={buildOverlayScene()} viewport={viewport} />

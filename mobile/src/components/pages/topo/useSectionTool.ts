@@ -1,6 +1,6 @@
 import {
   buildSection,
-  findNearestElevation,
+  findNearestPoint,
   getDistance,
   type NodeElevation,
   type Point,
@@ -39,7 +39,7 @@ export function useSectionTool(topo: Topo): SectionTool {
   }, [endpoints, topo]);
 
   const selectEndpoint = (position: Point): void => {
-    const point = findNearestElevation(topo.points, position);
+    const point = findNearestPoint(topo.points, position);
     const start = endpoints.length === 1 ? endpoints[0] : undefined;
     if (!point || point === start) return;
     haptics.signalSnap();

@@ -1,4 +1,4 @@
-import { LIMITS } from '@levelmark/core';
+import { UPLOAD_LIMIT_MESSAGE } from '@levelmark/core';
 
 import { getErrorMessage, isConnectionError } from '../../../services/api/requestErrors';
 import type { IconName } from '../../common/Icon';
@@ -24,7 +24,7 @@ export const IMPORT_FAILURES = {
   tooLarge: {
     icon: 'file-alert-outline',
     title: 'This PDF is too large',
-    message: `A file can be at most ${LIMITS.uploadBytes / 1024 ** 2} MB. Save the plan’s page as its own file, or use a photo.`,
+    message: `${UPLOAD_LIMIT_MESSAGE} Save the plan’s page as its own file, or use a photo.`,
   },
   unreadable: {
     icon: 'image-broken-variant',

@@ -1,7 +1,7 @@
+import type { SurveyEditor } from '@levelmark/core';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../../common/IconButton';
-import type { SurveyEditor } from './useSurveyEditor';
 
 export function UndoButtons({
   canUndo,

@@ -2,7 +2,9 @@ import {
   type HistoryResult,
   recordUndoStep,
   redoLastStep,
+  SKIPPED_STEP_MESSAGE,
   type SurveyContent,
+  type SurveyEditor,
   type SyncedRecord,
   undoLastStep,
 } from '@levelmark/core';
@@ -11,15 +13,6 @@ import useLatestCallback from 'use-latest-callback';
 import { useSaveRecords } from '../../../services/hooks';
 import { showToast } from '../../common/toast';
 import { useUndoHistory } from './UndoHistoryProvider';
-
-export interface SurveyEditor {
-  /** Saves `edit` as one undo step. Returns false when it was refused. It keeps its identity. */
-  saveEdit: (edit: readonly SyncedRecord[]) => boolean;
-  canUndo: boolean;
-  canRedo: boolean;
-  undoEdit: () => void;
-  redoEdit: () => void;
-}
 
 export function useSurveyEditor(content: SurveyContent): SurveyEditor {
   const saveRecords = useSaveRecords();
@@ -32,7 +25,7 @@ export function useSurveyEditor(content: SurveyContent): SurveyEditor {
   });
 
   const applyHistoryResult = (result: HistoryResult): void => {
-    if (result.edit.length === 0) showToast('That step was skipped because it was edited since');
+    if (result.edit.length === 0) showToast(SKIPPED_STEP_MESSAGE);
     if (saveRecords(result.edit)) updateHistory(() => result.history);
   };
 

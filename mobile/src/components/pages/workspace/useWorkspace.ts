@@ -1,9 +1,8 @@
-import type { ProjectContent, SurveyContent } from '@levelmark/core';
+import type { ProjectContent, SurveyContent, SurveyEditor } from '@levelmark/core';
 import { createContext, use } from 'react';
 
 import type { WorkspaceMode } from '../../../navigation/types';
 import type { CanvasController } from '../../canvas/useCanvasController';
-import type { SurveyEditor } from './useSurveyEditor';
 
 interface Workspace extends SurveyEditor {
   projectContent: ProjectContent;

@@ -1,9 +1,9 @@
 import {
   describeCrack,
-  findRoomAt,
+  describePlanLocation,
   formatCalendarDate,
   formatCrackWidth,
-  getItemPosition,
+  getItemCenter,
   listCracks,
   listEarlierCrackWidths,
   type PlanItem,
@@ -56,10 +56,10 @@ export function CracksTab(): ReactElement {
       ),
     },
     {
-      header: 'Room',
+      header: 'Location',
       visibleFrom: 'md',
       widthPx: 200,
-      renderCell: (crack) => findRoomAt(getItemPosition(crack), content.planItems)?.label ?? '–',
+      renderCell: (crack) => describePlanLocation(getItemCenter(crack), content),
     },
     { header: 'Earlier width', visibleFrom: 'sm', widthPx: 240, renderCell: renderEarlierWidths },
     {

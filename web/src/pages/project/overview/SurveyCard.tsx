@@ -1,12 +1,12 @@
 import {
   buildSurveyThumbnailScene,
   formatCalendarDate,
-  formatElevation,
-  formatMagnitude,
   formatSurveyContents,
   hasOutline,
+  listRangeFigures,
   PALETTE,
   summarizeSurvey,
+  SURVEY_STATUS_LABELS,
   type SurveyContent,
 } from '@levelmark/core';
 import { Badge, Button, Card, Center, Group, Stack, Text, Title } from '@mantine/core';
@@ -58,31 +58,15 @@ export function SurveyCard({ content }: { content: SurveyContent }): ReactElemen
           <div>
             <Group gap="xs">
               <Title order={2}>Survey of {date}</Title>
-              {survey.status === 'complete' ? (
-                <Badge color="success">Complete</Badge>
-              ) : (
-                <Badge color="neutral">Draft</Badge>
-              )}
+              <Badge color={survey.status === 'complete' ? 'success' : 'neutral'}>
+                {SURVEY_STATUS_LABELS[survey.status]}
+              </Badge>
             </Group>
             <Text size="sm" c="dimmed" mt={2}>
               {details.join(' · ')}
             </Text>
           </div>
-          {summary.range && (
-            <FigureRow
-              figures={[
-                {
-                  label: 'High',
-                  value: formatElevation(summary.range.high.valueMm, company.units),
-                },
-                { label: 'Low', value: formatElevation(summary.range.low.valueMm, company.units) },
-                {
-                  label: 'Difference',
-                  value: formatMagnitude(summary.range.differenceMm, company.units),
-                },
-              ]}
-            />
-          )}
+          {summary.range && <FigureRow figures={listRangeFigures(summary.range, company.units)} />}
         </Stack>
         <Button
           component={Link}

@@ -1,7 +1,7 @@
-import { findRoomAt, type PhotoPin } from '@levelmark/core';
+import { describePlanLocation, listPhotoPins, type PhotoPin } from '@levelmark/core';
 import { Badge, Card, Group, SimpleGrid, Stack, Text, UnstyledButton } from '@mantine/core';
 import { mdiImageMultipleOutline } from '@mdi/js';
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { EditOnPlanButton } from '../EditOnPlanButton';
@@ -16,7 +16,7 @@ function formatPhotoTitle({ pinNumber, caption }: PhotoPin): string {
 export function PhotosTab(): ReactElement {
   const { content } = useSurveyContext();
   const [openIndex, setOpenIndex] = useState<number>();
-  const photos = sortBy(content.photoPins, ['pinNumber']).flatMap((pin) =>
+  const photos = listPhotoPins(content).flatMap((pin) =>
     pin.mediaIds.map((mediaId) => ({ pin, mediaId, title: formatPhotoTitle(pin) })),
   );
 
@@ -41,9 +41,7 @@ export function PhotosTab(): ReactElement {
           <Group p="md" pr="xs" gap={4} wrap="nowrap" align="flex-start">
             <Stack gap={4} flex={1}>
               <Text size="xs" c="dimmed">
-                {compact([`Pin ${pin.pinNumber}`, findRoomAt(pin, content.planItems)?.label]).join(
-                  ' · ',
-                )}
+                Pin {pin.pinNumber} · {describePlanLocation(pin, content)}
               </Text>
               <Text size="sm" lineClamp={3}>
                 {pin.caption || 'No caption'}

@@ -34,13 +34,13 @@ const SHORTCUTS = {
 
 function SymbolPicker({ editor: { state, sendEvent } }: { editor: PlanEditor }): ReactElement {
   const symbols = useSession().symbols.filter(({ deleted }) => !deleted);
-  const chosenSymbol = symbols.find(({ id }) => id === state.symbolId);
+  const selectedSymbol = symbols.find(({ id }) => id === state.symbolId);
   if (symbols.length === 0)
     return <Notice tone="warning" message="Your company has no symbols. An admin can add them." />;
   return (
     <NativeSelect
       label="Symbol to add"
-      leftSection={chosenSymbol && <SymbolGlyph svgPath={chosenSymbol.svgPath} sizePx={22} />}
+      leftSection={selectedSymbol && <SymbolGlyph svgPath={selectedSymbol.svgPath} sizePx={22} />}
       data={symbols.map(({ id, name }) => ({ value: id, label: name }))}
       value={state.symbolId}
       onChange={(event) =>

@@ -4,6 +4,7 @@ import {
   type PlanEditorState,
   reducePlanEditor,
   type SurveyContent,
+  type SurveyEditor,
   type Viewport,
 } from '@levelmark/core';
 import { useRef, useState } from 'react';
@@ -11,7 +12,6 @@ import { useSearchParams } from 'react-router';
 import { v4 as createId } from 'uuid';
 import { showErrorToast } from '../../../components/common/toasts';
 import { useSession } from '../../../services/SessionContext';
-import type { SurveyEditor } from '../../../services/sync/useSurveyEditor';
 import { useSurveyContext } from '../projectContext';
 import { rewordForMouse } from './tools';
 

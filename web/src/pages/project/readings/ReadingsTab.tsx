@@ -5,10 +5,9 @@ import {
   buildOutlineScene,
   buildReadingsScene,
   buildRoomsScene,
-  createElevationScale,
   type ElevationGrid,
   findGridNode,
-  findNearestElevation,
+  findNearestPoint,
   formatCount,
   getBounds,
   type Point,
@@ -63,23 +62,19 @@ export function ReadingsTab(): ReactElement {
 
   const { outline } = content.plan;
   const selectedNode = findGridNode(grid, selectedNodeId);
-  const scale = createElevationScale(
-    grid.elevations.filter(({ isExcluded }) => !isExcluded).map(({ valueMm }) => valueMm),
-    contourIntervalMm,
-  );
 
   function buildScene(viewport: Viewport): Scene {
     return [
       ...buildFloorScene(outline, viewport),
       ...buildRoomsScene(content.planItems, viewport, 'muted'),
       ...buildOutlineScene(outline, viewport),
-      ...buildReadingsScene(grid, viewport, { scale, units }),
+      ...buildReadingsScene(grid, viewport, { contourIntervalMm, units }),
       ...(selectedNode ? buildNodeCursorScene(selectedNode, true, viewport) : []),
     ];
   }
 
   function focusNearestReading(position: Point): void {
-    const nodeId = findNearestElevation(grid.elevations, position)?.nodeId ?? '';
+    const nodeId = findNearestPoint(grid.elevations, position)?.nodeId ?? '';
     const rowIndex = rows.findIndex((row) => row.nodeId === nodeId);
     if (rowIndex < 0) return;
     flushSync(() => setPageIndex(Math.floor(rowIndex / ROWS_PER_PAGE)));

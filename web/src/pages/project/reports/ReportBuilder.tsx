@@ -1,7 +1,7 @@
 import {
   createDefaultReportChoices,
   describeReportPhotos,
-  findReportChoicesProblem,
+  findReportChoicesError,
   formatSurveyLabel,
   getReportChoices,
   LIMITS,
@@ -52,7 +52,7 @@ export function ReportBuilder({
   const [generateReport, request] = useGenerateReportMutation();
   const isSaved = useAppSelector(selectSaveState) === 'saved';
   const problem = isSaved
-    ? findReportChoicesProblem(projectContent, choices)
+    ? findReportChoicesError(projectContent, choices)
     : 'Your edits must be saved first.';
   const uploadedIds = new Set(
     projectContent.media.filter(({ remoteUrl }) => remoteUrl).map(({ id }) => id),

@@ -1,6 +1,7 @@
 import {
-  describeChosenSurveys,
+  describeSelectedSurveys,
   describeReportFile,
+  findReportMedia,
   formatTimestamp,
   getReportFileName,
   getReportLinkState,
@@ -8,8 +9,8 @@ import {
   type ProjectContent,
   type Report,
   REPORT_LINK_LABELS,
+  REPORT_LINK_TONES,
   REPORT_OUTDATED_MESSAGE,
-  type ReportLinkState,
 } from '@levelmark/core';
 import { Badge, Button, Card, Group, Stack, Text, Title } from '@mantine/core';
 import { mdiFileDocumentOutline, mdiLinkVariant, mdiTrayArrowDown } from '@mdi/js';
@@ -18,17 +19,9 @@ import { Icon } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
 import { Notice } from '../../../components/common/Notice';
 import { showResultToast } from '../../../components/common/toasts';
-import type { Tone } from '../../../constants/theme';
 import { useShareReportMutation } from '../../../services/api/reportsApi';
 import { useNowMs } from '../../../services/useNowMs';
 import { ShareLink } from './ShareLink';
-
-const LINK_TONES: Record<ReportLinkState, Tone> = {
-  notShared: 'neutral',
-  live: 'success',
-  expired: 'warning',
-  revoked: 'danger',
-};
 
 interface ReportCardProps {
   report: Report;
@@ -39,8 +32,8 @@ export function ReportCard({ report, projectContent }: ReportCardProps): ReactEl
   const nowMs = useNowMs();
   const [shareReport, shareRequest] = useShareReportMutation();
   const linkState = getReportLinkState(report, nowMs);
-  const fileUrl = projectContent.media.find(({ id }) => id === report.mediaId)?.remoteUrl;
-  const surveys = describeChosenSurveys(projectContent, report);
+  const fileUrl = findReportMedia(report, projectContent)?.remoteUrl;
+  const surveys = describeSelectedSurveys(projectContent, report);
 
   return (
     <Card component="article">
@@ -51,7 +44,7 @@ export function ReportCard({ report, projectContent }: ReportCardProps): ReactEl
             <div>
               <Group gap="xs">
                 <Title order={2}>{formatTimestamp(report.createdAt, 'MMM d, yyyy, h:mm a')}</Title>
-                <Badge color={LINK_TONES[linkState]}>{REPORT_LINK_LABELS[linkState]}</Badge>
+                <Badge color={REPORT_LINK_TONES[linkState]}>{REPORT_LINK_LABELS[linkState]}</Badge>
               </Group>
               <Text size="sm" c="dimmed">
                 {[surveys.title, surveys.subtitle, describeReportFile(report, projectContent)].join(

@@ -1,3 +1,4 @@
+import { findNearestPoint } from '../geometry/point';
 import { isPointInPolygon } from '../geometry/polygon';
 import type { UnitSystem } from '../records/company';
 import type { Point } from '../records/fields';
@@ -6,23 +7,23 @@ import { convertToScreen, type Viewport } from '../scene/viewport';
 import { PALETTE } from '../theme/palette';
 import { formatElevation } from '../units/format';
 import { buildCallout, buildPointMarker, layOutCallout } from './markers';
-import { findNearestElevation, type Topo } from './surveyTopo';
+import type { Topo } from './surveyTopo';
 import { sampleElevationMm, sampleReadingDistanceM, UNMEASURED_DISTANCE_M } from './topoMap';
 
 const FONT_SIZE_PX = 14;
 
 /** What a heat map shows at one position. */
-export type TopoSpot =
+export type TopoSample =
   | { source: 'measured' | 'estimated'; position: Point; valueMm: number }
   | { source: 'unmeasured' | 'excluded'; position: Point };
 
 /** Reads the measured point within `snapRadiusM`, or else the map. Undefined outside the map. */
-export function readTopoSpot(
+export function sampleTopo(
   { points, map, content, excludedRooms }: Topo,
   position: Point,
   snapRadiusM: number,
-): TopoSpot | undefined {
-  const point = findNearestElevation(points, position, snapRadiusM);
+): TopoSample | undefined {
+  const point = findNearestPoint(points, position, snapRadiusM);
   if (point) return { source: 'measured', position: point, valueMm: point.valueMm };
   if (!map || !isPointInPolygon(position, content.plan.outline)) return undefined;
   if (excludedRooms.some((room) => isPointInPolygon(position, room.points))) {
@@ -34,12 +35,12 @@ export function readTopoSpot(
   return { source: 'estimated', position, valueMm: sampleElevationMm(map, position) };
 }
 
-export function describeSpot(spot: TopoSpot, units: UnitSystem): string {
-  switch (spot.source) {
+export function describeTopoSample(sample: TopoSample, units: UnitSystem): string {
+  switch (sample.source) {
     case 'measured':
-      return `${formatElevation(spot.valueMm, units)} measured`;
+      return `${formatElevation(sample.valueMm, units)} measured`;
     case 'estimated':
-      return `About ${formatElevation(spot.valueMm, units)}`;
+      return `About ${formatElevation(sample.valueMm, units)}`;
     case 'unmeasured':
       return 'Not measured';
     case 'excluded':
@@ -47,10 +48,14 @@ export function describeSpot(spot: TopoSpot, units: UnitSystem): string {
   }
 }
 
-export function buildSpotScene(spot: TopoSpot, viewport: Viewport, units: UnitSystem): Scene {
+export function buildTopoSampleScene(
+  sample: TopoSample,
+  viewport: Viewport,
+  units: UnitSystem,
+): Scene {
   const callout = {
-    text: describeSpot(spot, units),
-    anchor: convertToScreen(spot.position, viewport),
+    text: describeTopoSample(sample, units),
+    anchor: convertToScreen(sample.position, viewport),
     fontSize: FONT_SIZE_PX,
     color: PALETTE.selection,
   };
