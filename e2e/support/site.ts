@@ -135,7 +135,7 @@ export async function pullSampleSurvey(client: ApiClient): Promise<SurveyContent
 }
 
 /** Pushes an edit of a record of the sample house, based on its current version. */
-async function pushSampleEdit(client: ApiClient, record: SyncedRecord): Promise<void> {
+export async function pushSampleEdit(client: ApiClient, record: SyncedRecord): Promise<void> {
   const { records } = await client.sync(SAMPLE_CURSORS);
   await client.push([record], records.find((stored) => stored.record.id === record.id)?.version);
 }

@@ -49,6 +49,12 @@ test.describe('branding', () => {
     await expect(page.getByAltText('Company logo')).toHaveJSProperty('naturalWidth', 120);
   });
 
+  test('removes the logo', async ({ page }) => {
+    await tapButton(page, 'Remove');
+    await clickDialogButton(page, 'Remove');
+    await expect(page.getByText('No logo')).toBeVisible();
+  });
+
   test('rejects a logo that is not an image', async ({ page }) => {
     await chooseFile(page, 'logo.png', 'image/png', 'plain text');
     await expect(page.getByRole('alert')).toContainText('Choose a PNG, JPEG or WebP image');
@@ -120,6 +126,21 @@ test('shows how long ago new equipment was calibrated', async ({ page }) => {
   await expect(page.getByRole('row', { name: 'Spare altimeter' })).toContainText(
     /Mar 1, 2020, \d+ years ago/,
   );
+});
+
+test('changes the serial number of equipment', async ({ page }) => {
+  await openSite(page, 'admin', '/admin/equipment');
+  await chooseAction(page, 'Digital altimeter', 'Edit');
+  await fillField(page, 'Serial number', 'DA-77');
+  await tapButton(page, 'Save');
+  await expect(page.getByText('Serial DA-77')).toBeVisible();
+});
+
+test('removes equipment', async ({ page }) => {
+  await openSite(page, 'admin', '/admin/equipment');
+  await chooseAction(page, 'Digital altimeter', 'Remove');
+  await clickDialogButton(page, 'Remove');
+  await expect(page.getByText('Digital altimeter', { exact: true })).toBeHidden();
 });
 
 test('downloads the company archive', async ({ page }) => {

@@ -4,7 +4,15 @@ import { ACCOUNTS } from '@levelmark/dev/accounts';
 import { signIn } from '@levelmark/dev/testing/apiClient';
 import { fillField, tapButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { chooseAction, clickDialogButton, openSite, SAMPLE_PATH, visitPage } from '../support/site';
+import {
+  chooseAction,
+  clickDialogButton,
+  openSite,
+  pullSampleSurvey,
+  pushSampleEdit,
+  SAMPLE_PATH,
+  visitPage,
+} from '../support/site';
 
 test.beforeEach(({ page }) => openSite(page, 'office'));
 
@@ -64,6 +72,29 @@ test('restores a deleted project', async ({ page }) => {
   await page.getByText('Recently deleted').click();
   await tapButton(page, 'Restore Sample Residence');
   await expect(page.getByText('No deleted projects')).toBeVisible();
+});
+
+test('restores a deleted survey with its readings', async ({ page, server }) => {
+  const phone = await signIn(server.url, ACCOUNTS.field);
+  const { survey, readings } = await pullSampleSurvey(phone);
+  await pushSampleEdit(phone, { ...survey, deleted: true });
+  await visitPage(page, `${SAMPLE_PATH}/overview`);
+  await page.getByRole('button', { name: /^Restore / }).click();
+  await expect.poll(async () => (await pullSampleSurvey(phone)).readings).toEqual(readings);
+});
+
+test('draws the outline of a new project from typed lengths', async ({ page }) => {
+  await tapButton(page, 'New project');
+  await fillField(page, 'Client name', 'Cedar House');
+  await tapButton(page, 'Save');
+  await clickLink(page, 'Cedar House');
+  await clickLink(page, 'Plan');
+  await fillField(page, 'Length of the next wall', '40');
+  await tapButton(page, 'Add wall right');
+  await fillField(page, 'Length of the next wall', '30');
+  await tapButton(page, 'Add wall down');
+  await tapButton(page, 'Close shape');
+  await expect(page.getByText('1,200 sq ft')).toBeVisible();
 });
 
 test('loads the table again after a failure', async ({ page }) => {

@@ -1,7 +1,6 @@
 import {
-  formatElevation,
-  formatMagnitude,
   formatSurveyContents,
+  listRangeFigures,
   summarizeSurvey,
   type SurveyContent,
 } from '@levelmark/core';
@@ -51,9 +50,9 @@ export function LatestSurveyCard({ title, content, onPress }: LatestSurveyCardPr
           <SurveyThumbnail content={content} size={THUMBNAIL_SIZE} />
           {range && (
             <View style={styles.figures}>
-              <Figure label="High" value={formatElevation(range.high.valueMm, units)} />
-              <Figure label="Low" value={formatElevation(range.low.valueMm, units)} />
-              <Figure label="Difference" value={formatMagnitude(range.differenceMm, units)} />
+              {listRangeFigures(range, units).map((figure) => (
+                <Figure key={figure.label} {...figure} />
+              ))}
             </View>
           )}
         </View>
