@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 
 // Android draws nothing for a transform whose determinant is below 0.00001. The styles below
 // therefore scale relative to the middle of the zoom range, and avoid `scale`, which includes z.
-const BASE_PX_PER_M = 32;
+export const BASE_PX_PER_M = 32;
 
 type TransformStyle = Pick<ViewStyle, 'transform'>;
 

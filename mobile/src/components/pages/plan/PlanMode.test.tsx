@@ -9,6 +9,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path, Text } from 'react-native-svg';
 
 import { pressButton, renderSignedInApp } from '../../../../jest/renderApp';
+import { BASE_PX_PER_M } from '../../canvas/canvasTransform';
 
 const FRAME_DURATION_MS = 17;
 
@@ -16,10 +17,11 @@ function getScreenPoint(xFt: number, yFt: number): Point {
   const { transform } = getAnimatedStyle(screen.getByTestId('canvas-transform')) as {
     transform: object[];
   };
-  const { translateX, translateY, scale } = Object.assign({}, ...transform);
+  const { translateX, translateY, scaleX } = Object.assign({}, ...transform);
+  const pxPerFoot = METERS_PER_FOOT * BASE_PX_PER_M * scaleX;
   return {
-    x: translateX + xFt * METERS_PER_FOOT * scale,
-    y: translateY + yFt * METERS_PER_FOOT * scale,
+    x: translateX + xFt * pxPerFoot,
+    y: translateY + yFt * pxPerFoot,
   };
 }
 
