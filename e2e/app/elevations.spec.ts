@@ -124,39 +124,45 @@ test.describe('a first survey', () => {
   });
 });
 
-test('two devices that chose different references offline never mix their readings', async ({
-  page,
-  openApp,
-  createPage,
-}) => {
-  const otherPage = await createPage();
-  const devices = [
-    { device: page, referenceXFt: 15, entry: '−0.2' },
-    { device: otherPage, referenceXFt: 35, entry: '+0.1' },
-  ];
-  for (const { device, referenceXFt, entry } of devices) {
-    await openApp({ page: device });
-    await openProject(device, 'Mill Street Duplex');
-    await device.context().setOffline(true);
-    await setReference(device, [referenceXFt, 10]);
-    await tapButton(device, `Record ${entry}`);
-  }
+test.describe('two devices that chose different references offline', () => {
+  test.beforeEach(async ({ page, openApp, createPage }) => {
+    const otherPage = await createPage();
+    const devices = [
+      { device: page, referenceXFt: 15, entry: '−0.2' },
+      { device: otherPage, referenceXFt: 35, entry: '+0.1' },
+    ];
+    for (const { device, referenceXFt, entry } of devices) {
+      await openApp({ page: device });
+      await openProject(device, 'Mill Street Duplex');
+      await device.context().setOffline(true);
+      await setReference(device, [referenceXFt, 10]);
+      await tapButton(device, `Record ${entry}`);
+    }
 
-  await Promise.all([otherPage.waitForResponse('**/sync'), otherPage.context().setOffline(false)]);
-  await page.context().setOffline(false);
+    await Promise.all([
+      otherPage.waitForResponse('**/sync'),
+      otherPage.context().setOffline(false),
+    ]);
+    await page.context().setOffline(false);
 
-  await expect(getVisibleText(page, 'The reference point has changed')).toBeVisible();
-  await tapButton(page, 'Hide keypad');
-  await expect(getVisibleText(page, '1 reading left out')).toBeVisible();
-  await expect(getVisibleText(page, /^2 of \d+ · 0.0 to \+0.1 in$/)).toBeVisible();
+    await expect(getVisibleText(page, 'The reference point has changed')).toBeVisible();
+    await tapButton(page, 'Hide keypad');
+  });
 
-  await tapButton(page, 'Resolve');
-  await tapButton(page, /^Measure the other reference/);
-  await tapButton(page, 'Set up the instrument');
-  await page.getByRole('radio', { name: 'Zeroed at the reference' }).click();
-  await tapButton(page, 'Record −0.1');
-  await tapButton(page, 'Hide keypad');
-  await tapButton(page, 'Resolve');
-  await tapButton(page, /^Convert to this reference/);
-  await expect(getVisibleText(page, /^4 of \d+ · −0.3 to \+0.1 in$/)).toBeVisible();
+  test('never mix their readings', async ({ page }) => {
+    await expect(getVisibleText(page, '1 reading left out')).toBeVisible();
+    await expect(getVisibleText(page, /^2 of \d+ · 0.0 to \+0.1 in$/)).toBeVisible();
+  });
+
+  test('convert the readings once the other reference is measured', async ({ page }) => {
+    await tapButton(page, 'Resolve');
+    await tapButton(page, /^Measure the other reference/);
+    await tapButton(page, 'Set up the instrument');
+    await page.getByRole('radio', { name: 'Zeroed at the reference' }).click();
+    await tapButton(page, 'Record −0.1');
+    await tapButton(page, 'Hide keypad');
+    await tapButton(page, 'Resolve');
+    await tapButton(page, /^Convert to this reference/);
+    await expect(getVisibleText(page, /^4 of \d+ · −0.3 to \+0.1 in$/)).toBeVisible();
+  });
 });

@@ -1,12 +1,11 @@
 import {
   addPoints,
   CALIBRATION_HANDLE_RADIUS_PX,
-  getDistance,
+  findNearestPoint,
   type Point,
   type Segment,
   subtractPoints,
 } from '@levelmark/core';
-import { minBy } from 'es-toolkit';
 import { useRef, useState } from 'react';
 
 import type { DragHandler } from '../../canvas/usePointerDispatcher';
@@ -29,11 +28,8 @@ export function useCalibrationPoints(pxPerM: number): CalibrationPoints {
   const dragRef = useRef({ index: 0, offset: { x: 0, y: 0 }, initialPoints: points });
   const [start, end] = points;
 
-  const findNearestPoint = (position: Point): Point | undefined =>
-    minBy(points, (point) => getDistance(point, position));
-
   const setPoint = (position: Point): void => {
-    const nearestPoint = findNearestPoint(position);
+    const nearestPoint = findNearestPoint(points, position);
     setPoints(
       end
         ? points.map((point) => (point === nearestPoint ? position : point))
@@ -52,8 +48,8 @@ export function useCalibrationPoints(pxPerM: number): CalibrationPoints {
 
   const dragHandler: DragHandler = {
     onDragStart: (position) => {
-      const point = findNearestPoint(position);
-      if (!point || getDistance(point, position) * pxPerM > DRAG_RADIUS_PX) return false;
+      const point = findNearestPoint(points, position, DRAG_RADIUS_PX / pxPerM);
+      if (!point) return false;
       dragRef.current = {
         index: points.indexOf(point),
         offset: subtractPoints(point, position),
