@@ -9,7 +9,7 @@ import {
   tapButton,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { dragOnPlan, SAMPLE_HOUSE_WALLS, typeWalls } from '../support/plan';
+import { dragOnPlan, SAMPLE_HOUSE_WALLS, tapPlan, typeWalls } from '../support/plan';
 
 test.describe('an empty plan', () => {
   test.beforeEach(async ({ page, openApp }) => {
@@ -69,6 +69,8 @@ test.describe('the sample plan', () => {
     await fillField(page, 'Note', 'Under the table');
     await tapButton(page, 'Close');
 
+    await tapButton(page, 'Select');
+    await tapPlan(page, [24, 46]);
     await tapButton(page, 'Details');
 
     await expect(page.getByRole('dialog', { name: 'Crack C3' })).toContainText(

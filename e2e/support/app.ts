@@ -1,4 +1,4 @@
-import { type AccountName, ACCOUNTS } from '@levelmark/dev/accounts';
+import type { SignInRequest } from '@levelmark/core';
 import type { Locator, Page } from '@playwright/test';
 
 /** A string matches the whole accessible name. */
@@ -23,8 +23,7 @@ export function fillField(page: Page, name: string, text: string): Promise<void>
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
-export async function signInToApp(page: Page, accountName: AccountName): Promise<void> {
-  const { email, password } = ACCOUNTS[accountName];
+export async function signInToApp(page: Page, { email, password }: SignInRequest): Promise<void> {
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', password);
   await tapButton(page, 'Sign in');

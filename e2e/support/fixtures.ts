@@ -1,8 +1,10 @@
 import { fileURLToPath } from 'node:url';
 
 import fastifyStatic from '@fastify/static';
-import type { AccountName } from '@levelmark/dev/accounts';
+import type { Role, SignInRequest } from '@levelmark/core';
+import { type AccountName, ACCOUNTS } from '@levelmark/dev/accounts';
 import { startTestServer, type TestServer } from '@levelmark/dev/testing/startTestServer';
+import { createTestCompany, TEST_PASSWORD } from '@levelmark/dev/testing/testCompany';
 import { type Page, test as base } from '@playwright/test';
 import fastify from 'fastify';
 
@@ -24,6 +26,8 @@ interface OpenAppOptions {
 interface TestFixtures {
   /** The real server, on a seeded database of this test's own. It is also the `baseURL`. */
   server: TestServer;
+  /** The logins of a new company without projects. */
+  newCompanyLogins: Record<Exclude<Role, 'admin'>, SignInRequest>;
   openApp: (options?: OpenAppOptions) => Promise<void>;
   /** Opens a page that shares no storage or cookie with the others: another device. */
   createPage: () => Promise<Page>;
@@ -46,12 +50,19 @@ export const test = base.extend<TestFixtures, { previewUrl: string }>({
     await server.close();
   },
   baseURL: ({ server }, provide) => provide(server.url),
+  newCompanyLogins: async ({ server }, provide) => {
+    const { office, field } = await createTestCompany(server);
+    await provide({
+      office: { email: office.member.email, password: TEST_PASSWORD },
+      field: { email: field.member.email, password: TEST_PASSWORD },
+    });
+  },
   openApp: ({ page: defaultPage, server, previewUrl }, provide) =>
     provide(async ({ account = 'field', switches, page = defaultPage } = {}) => {
       await page.goto(
         `${previewUrl}/?${new URLSearchParams({ api: server.url, ...switches }).toString()}`,
       );
-      if (account) await signInToApp(page, account);
+      if (account) await signInToApp(page, ACCOUNTS[account]);
     }),
   createPage: async ({ browser }, provide) => {
     const pages: Page[] = [];

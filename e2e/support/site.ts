@@ -168,6 +168,8 @@ export async function listSeriousViolations(page: Page): Promise<string[]> {
 export async function generateAndShareReport(page: Page): Promise<string> {
   await clickLink(page, 'Reports');
   await tapButton(page, 'Generate PDF');
-  await page.getByRole('button', { name: 'Create link' }).click({ timeout: 90_000 });
-  return page.getByLabel('Share link').inputValue();
+  const createButton = page.getByRole('button', { name: 'Create link' });
+  await createButton.click({ timeout: 90_000 });
+  await createButton.waitFor({ state: 'hidden' });
+  return page.getByLabel('Share link').first().inputValue();
 }

@@ -1,4 +1,5 @@
 export * from './computeElevations';
+export * from './correctionReminder';
 export * from './corrections';
 export * from './csv';
 export * from './elevationGrid';

@@ -49,7 +49,12 @@ export function summarizeSurvey(content: SurveyContent, units: UnitSystem): Surv
 }
 
 /** Formats a survey's line in a list: `Elevations and walls · 91 readings`. */
-export function formatSurveyContents({ typeLabel, readingCount }: SurveySummary): string {
+export function formatSurveyContents({
+  typeLabel,
+  readingCount,
+  wallProfileCount,
+}: SurveySummary): string {
   // A follow-up starts with its reference, which alone is no measurement.
-  return `${typeLabel} · ${readingCount > 1 ? formatCount(readingCount, 'reading') : 'no readings'}`;
+  if (readingCount > 1) return `${typeLabel} · ${formatCount(readingCount, 'reading')}`;
+  return `${typeLabel} · ${wallProfileCount > 0 ? formatCount(wallProfileCount, 'profile') : 'no readings'}`;
 }

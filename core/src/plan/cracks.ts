@@ -43,7 +43,7 @@ export function describeCrack(crack: PlanItem, plan: Plan, units: UnitSystem): s
   const widthStatus = formatCrackWidthStatus(crack, units);
   return compact([
     crack.crackType && CRACK_TYPE_LABELS[crack.crackType],
-    crack.widthMm === undefined ? widthStatus : `${widthStatus} wide`,
+    crack.widthMm === undefined ? `Width ${widthStatus.toLowerCase()}` : `${widthStatus} wide`,
     lengthM !== undefined && `${formatLength(lengthM, units)} long`,
   ]).join(' · ');
 }

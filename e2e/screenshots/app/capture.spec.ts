@@ -27,7 +27,7 @@ test('scan', async ({ page, openApp, saveScreenshot }) => {
     ['Start scan', 'scan-capture'],
     ['Next room', 'scan-between-rooms'],
     ['Finish', 'scan-review'],
-  ]) {
+  ] as const) {
     await tapButton(page, buttonName);
     await saveScreenshot(screenshotName);
   }

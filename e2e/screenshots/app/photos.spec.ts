@@ -1,4 +1,4 @@
-import { getVisibleText, openProject, selectTab, tapButton } from '../../support/app';
+import { getButton, getVisibleText, openProject, selectTab, tapButton } from '../../support/app';
 import { test } from '../../support/fixtures';
 import { addLibraryPhoto, openPinSheet } from '../../support/photos';
 
@@ -30,4 +30,16 @@ test('the pin sheet', async ({ page, context, openApp, saveScreenshot }) => {
   await getVisibleText(page, 'Upload pending').waitFor();
   await tapButton(page, 'Take photo');
   await saveScreenshot('photo-pin-camera-denied');
+});
+
+test('a failed upload', async ({ page, openApp, saveScreenshot }) => {
+  await openApp();
+  await openPinSheet(page);
+  await page.route(/\/media\?/, (route) => route.fulfill({ status: 500 }));
+  await addLibraryPhoto(page);
+  await getButton(page, /Upload failed$/).waitFor({ timeout: 90_000 });
+  await saveScreenshot('photo-pin-upload-failed');
+  await page.unrouteAll();
+  await page.getByRole('dialog').getByRole('button', { name: 'Retry' }).click();
+  await getButton(page, 'Photo 2 of pin 3').waitFor();
 });

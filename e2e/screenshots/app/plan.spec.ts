@@ -56,7 +56,7 @@ test('the sample plan', async ({ page, openApp, saveScreenshot }) => {
   await fillField(page, 'Note text', 'Tile is loose here');
   await saveScreenshot('plan-note');
   await tapButton(page, 'Close');
-  await tapButton(page, 'Done');
+  await tapButton(page, 'Select');
 
   await tapPlan(page, [6, 54]);
   await saveScreenshot('plan-wall');

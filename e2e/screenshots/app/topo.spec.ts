@@ -10,7 +10,7 @@ import { buildSampleHouse } from '@levelmark/dev/seed/sampleHouse';
 import { signIn } from '@levelmark/dev/testing/apiClient';
 import type { Page } from '@playwright/test';
 
-import { openLatestSurvey, openProject, selectTab, tapButton } from '../../support/app';
+import { getButton, openLatestSurvey, openProject, selectTab, tapButton } from '../../support/app';
 import { test } from '../../support/fixtures';
 
 const { later } = buildSampleHouse();
@@ -56,22 +56,22 @@ test('topo, section and comparison', async ({ page, openApp, saveScreenshot }) =
   await tapButton(page, 'Compare with an earlier survey');
   await saveScreenshot('topo-change');
   await selectTab(page, 'Earlier');
-  await tapButton(page, 'Layers');
+  // A tablet has the switches in its panel.
+  const hasLayersSheet = await getButton(page, 'Layers').isVisible();
+  if (hasLayersSheet) await tapButton(page, 'Layers');
   for (const name of ['Room names', 'Cracks', 'Symbols'])
     await page.getByRole('switch', { name }).click();
   await saveScreenshot('topo-layers');
-  await tapButton(page, 'Close');
+  if (hasLayersSheet) await tapButton(page, 'Close');
   await tapMap(page, 25, 5);
   await saveScreenshot('topo-earlier');
 });
 
-test('an excluded room and no earlier survey', async ({ page, openApp, saveScreenshot }) => {
+test('an excluded room', async ({ page, openApp, saveScreenshot }) => {
   await openApp();
   await openProject(page, 'Lakeside Trust');
   await openLatestSurvey(page, 'Topo');
   await saveScreenshot('topo-excluded-room');
-  await tapButton(page, 'Compare with an earlier survey');
-  await saveScreenshot('topo-no-earlier-survey');
 });
 
 test('too few readings', async ({ page, server, openApp, saveScreenshot }) => {

@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/common/Icon';
@@ -13,7 +14,8 @@ import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabParamList } from './types';
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_ICON_ROW_HEIGHT = 44;
+const TAB_LABEL_HEIGHT = 16;
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -25,6 +27,7 @@ function createIconOptions(icon: IconName, focusedIcon: IconName): BottomTabNavi
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   usePhotoRecovery();
   return (
     <Tabs.Navigator
@@ -32,9 +35,9 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: COLORS.brand,
         tabBarInactiveTintColor: COLORS.secondaryText,
-        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: TAB_LABEL_HEIGHT },
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: TAB_ICON_ROW_HEIGHT + TAB_LABEL_HEIGHT * fontScale + insets.bottom,
           paddingTop: SPACING.xs,
           elevation: 0,
         },

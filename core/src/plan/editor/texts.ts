@@ -27,7 +27,7 @@ const TOOL_HINTS: Record<PlanTool, string> = {
   crack: 'Trace along the crack, or tap a wall',
   symbol: 'Tap wherever the symbol goes',
   note: 'Tap where the note goes',
-  photoPin: 'Tap the spot in the photo',
+  photoPin: 'Tap the spot you are photographing',
 };
 
 const UNSCALED_TEXT = 'Unscaled';
@@ -42,7 +42,7 @@ export function getPlanToolHint({ tool, draftPoints }: PlanEditorState, plan: Pl
     return 'Tap the next corner, or the first to close';
   if (tool !== 'note' && draftPoints.length > 0) return 'Tap or drag to the next corner';
   if (tool === 'outline' && plan.outline.length === 0)
-    return 'Tap the first corner, or type lengths';
+    return plan.isScaled ? 'Tap the first corner, or type lengths' : 'Tap the first corner';
   if (tool === 'select' && plan.outline.length > 0 && !plan.isScaled)
     return 'Unscaled: tap a wall and set its length';
   return TOOL_HINTS[tool];

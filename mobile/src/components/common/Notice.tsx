@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '../../constants/theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  RADII,
+  SIZES,
+  SPACING,
+  type Tone,
+  TONE_COLORS,
+} from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,6 +20,9 @@ const TONE_ICONS: Record<Tone, IconName> = {
   warning: 'alert-outline',
   danger: 'alert-circle-outline',
 };
+
+/** With large text, a longer message takes the full width and its action goes below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 40;
 
 interface NoticeProps {
   message: string;
@@ -30,6 +40,19 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { text, fill } = TONE_COLORS[tone];
+  const { fontScale } = useWindowDimensions();
+  const isStacked =
+    fontScale > MAX_CONTROL_FONT_SCALE && message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}
+    >
+      <AppText variant="label" color={text} style={styles.actionLabel}>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -45,14 +68,9 @@ export function Notice({
         <AppText variant="secondary" color={text}>
           {message}
         </AppText>
+        {isStacked && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color={text} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isStacked && actionButton}
     </View>
   );
 }
@@ -69,8 +87,9 @@ const styles = StyleSheet.create({
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    maxWidth: '35%',
     justifyContent: 'center',
   },
+  stackedAction: { alignSelf: 'flex-start' },
+  inlineAction: { maxWidth: '35%' },
   actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
 });

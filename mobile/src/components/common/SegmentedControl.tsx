@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.tile, backgroundColor: COLORS.segmentTrack },
-  target: { flex: 1, height: SIZES.touchTarget, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, height: SIZES.touchTarget, padding: 3 },
   segment: {
     flex: 1,
     paddingHorizontal: SPACING.xs,

@@ -54,6 +54,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          // Over-drag pads the sheet's bottom, and focusing a field can scroll that padding into view.
+          overDragResistanceFactor={0}
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"
           topInset={insets.top + SPACING.xl}

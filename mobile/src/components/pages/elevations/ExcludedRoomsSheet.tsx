@@ -13,7 +13,7 @@ export function ExcludedRoomsSheet({ onClose }: { onClose: () => void }): ReactE
   const rooms = sortBy(filterItemsByKind(content.planItems, 'room'), ['label']);
   return (
     <Sheet
-      title="Exclude from the topo"
+      title="Leave out of the topo"
       subtitle="For a floor that slopes by design, such as a garage. Its readings are kept."
       onClose={onClose}
     >

@@ -9,14 +9,17 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { ForeignReadingsNotice } from './ForeignReadingsNotice';
 import { GridFigures } from './GridFigures';
+import { RoomProgressList } from './RoomProgressList';
 import type { NodeSelection } from './useNodeSelection';
 
 /** Shown while no node is selected: the survey's figures, what needs attention, and the next step. */
 export function ProgressPanel({ selection }: { selection: NodeSelection }): ReactElement {
   const { content, setMode } = useWorkspace();
+  const isWideLayout = useIsWideLayout();
   const { referenceNodeId, referenceNote } = content.survey;
   const { grid } = selection;
   const hasReadings = content.readings.length > 0;
@@ -26,6 +29,7 @@ export function ProgressPanel({ selection }: { selection: NodeSelection }): Reac
   return (
     <>
       <GridFigures grid={grid} />
+      {isWideLayout && <RoomProgressList selection={selection} />}
       {!hasReadings && referenceNote !== '' && (
         <Notice icon="target" title="Start at the reference" message={referenceNote} />
       )}

@@ -4,6 +4,7 @@ import {
   convertReadingToEntry,
   createReading,
   createTombstone,
+  findCorrectionReminder,
   formatNodeLocation,
   formatNodeName,
   getExpectedElevationMm,
@@ -23,6 +24,7 @@ import type { EntrySettings } from '../entry/useEntrySettings';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { CorrectionsSheet } from './CorrectionsSheet';
 import { GridFigures } from './GridFigures';
+import { RoomProgressList } from './RoomProgressList';
 import type { NodeSelection } from './useNodeSelection';
 
 interface ReadingPanelProps {
@@ -56,13 +58,16 @@ export function ReadingPanel({ node, selection, settings }: ReadingPanelProps): 
   useBackButton(selection.clearSelection);
   if (settings.isReferenceChanged) return <ReferenceChangedPanel settings={settings} />;
 
-  const { grid, previousNode, selectNextNode } = selection;
+  const { grid, earlierContent, previousNode, selectNextNode } = selection;
   const { instrument } = settings;
   const reading = grid.elevationsByNodeId.get(node.nodeId)?.reading;
   // A node that is measured again is still on the surface that it was on.
   const { correctionId } = reading ?? settings;
   const correction = content.corrections.find(({ id }) => id === correctionId);
   const correctionOffsetMm = correction?.offsetMm ?? 0;
+  const reminder = reading
+    ? undefined
+    : findCorrectionReminder(node, { content, earlierContent, previousNode, selected: correction });
 
   const recordEntry: SubmitEntry = (entryMm) => {
     const result = convertEntryToReading(entryMm, { instrument, correctionOffsetMm, units });
@@ -89,7 +94,18 @@ export function ReadingPanel({ node, selection, settings }: ReadingPanelProps): 
   return (
     <>
       {isWideLayout && <GridFigures grid={grid} />}
+      {isWideLayout && <RoomProgressList selection={selection} />}
       <OutlierNotice node={node} selection={selection} />
+      {reminder && (
+        <Notice
+          icon="layers-outline"
+          message={reminder.message}
+          action={{
+            label: reminder.actionLabel,
+            onPress: () => selectCorrection(reminder.correctionId),
+          }}
+        />
+      )}
       <EntryKeypad
         targetId={node.nodeId}
         caption={instrument.method === 'rod' ? `Rod at ${location}` : location}

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
-import { Notice } from '../../common/Notice';
 import type { EntrySettings } from '../entry/useEntrySettings';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { ReferenceNoteSheet } from './ReferenceNoteSheet';
@@ -20,7 +19,7 @@ export function ReferencePlacementPanel({
   selection,
   settings,
 }: ReferencePlacementPanelProps): ReactElement {
-  const { content, saveEdit, setMode } = useWorkspace();
+  const { content, saveEdit } = useWorkspace();
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const { selectedNode } = selection;
 
@@ -43,13 +42,6 @@ export function ReferencePlacementPanel({
           can find again.
         </AppText>
       </View>
-      {!content.plan.isScaled && (
-        <Notice
-          tone="warning"
-          message="This plan is unscaled, and its scale can’t be set once it has readings."
-          action={{ label: 'Open plan', onPress: () => setMode('plan') }}
-        />
-      )}
       <Button
         label="Set reference here"
         icon="target"

@@ -99,7 +99,7 @@ export function SetupSheet({ selection, settings, onClose }: SetupSheetProps): R
         )}
         <ListRow
           icon="garage-variant"
-          title="Exclude from the topo"
+          title="Leave out of the topo"
           subtitle={
             excludedRoomCount === 0
               ? 'Every room is included'

@@ -6,6 +6,7 @@ import {
   getPlanBounds,
   listEarlierSurveys,
   type PlanNode,
+  type SurveyContent,
   type SurveyNode,
 } from '@levelmark/core';
 import { useMemo, useState } from 'react';
@@ -22,6 +23,8 @@ interface SelectionState {
 
 export interface NodeSelection {
   grid: ElevationGrid;
+  /** The latest earlier survey of this floor that has readings. */
+  earlierContent: SurveyContent | undefined;
   selectedNode: SurveyNode | undefined;
   previousNode: SurveyNode | undefined;
   selectNode: (node: PlanNode) => void;
@@ -97,6 +100,7 @@ export function useNodeSelection(): NodeSelection {
 
   return {
     grid,
+    earlierContent,
     selectedNode,
     previousNode: findGridNode(grid, state.previousNodeId),
     selectNode,

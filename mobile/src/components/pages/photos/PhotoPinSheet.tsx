@@ -105,13 +105,13 @@ export function PhotoPinSheet({ pin: storedPin, onClose }: PhotoPinSheetProps): 
         />
       )}
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-      <View style={styles.sources}>
+      <View style={styles.buttons}>
         <Button
           icon="camera-outline"
           label="Take photo"
           isLoading={activeSource === 'camera'}
           onPress={() => addPhotos('camera')}
-          style={styles.source}
+          style={styles.button}
         />
         <Button
           variant="outlined"
@@ -119,7 +119,7 @@ export function PhotoPinSheet({ pin: storedPin, onClose }: PhotoPinSheetProps): 
           label="From library"
           isLoading={activeSource === 'library'}
           onPress={() => addPhotos('library')}
-          style={styles.source}
+          style={styles.button}
         />
       </View>
       <TextField
@@ -137,18 +137,22 @@ export function PhotoPinSheet({ pin: storedPin, onClose }: PhotoPinSheetProps): 
         onTextChange={setTagText}
         onPinChange={savePin}
       />
-      <Button
-        variant="danger"
-        icon="delete-outline"
-        label="Delete pin"
-        isDisabled={activeSource !== undefined}
-        onPress={deletePin}
-      />
+      <View style={styles.buttons}>
+        <Button
+          variant="danger"
+          icon="delete-outline"
+          label="Delete pin"
+          isDisabled={activeSource !== undefined}
+          onPress={deletePin}
+          style={styles.button}
+        />
+        <Button label="Done" variant="tinted" onPress={requestClose} style={styles.button} />
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', gap: SPACING.md },
-  source: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: SPACING.md },
+  button: { flex: 1 },
 });

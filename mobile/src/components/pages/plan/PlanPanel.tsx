@@ -1,4 +1,4 @@
-import { findSelectedElement, formatCount, isDraftTool } from '@levelmark/core';
+import { findSelectedElement, formatCount, isDraftTool, type PlanTool } from '@levelmark/core';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../common/Button';
@@ -9,6 +9,9 @@ import { PlanToolbar } from './PlanToolbar';
 import { SelectionPanel } from './SelectionPanel';
 import type { ToolButtonProps } from './ToolButton';
 import type { PlanEditor } from './usePlanEditor';
+
+/** These open a sheet for each new element, so their toolbar stays in place for the next tool. */
+const SHEET_TOOLS: readonly PlanTool[] = ['room', 'crack', 'note', 'photoPin'];
 
 export function PlanPanel({
   editor,
@@ -44,7 +47,8 @@ export function PlanPanel({
     );
   }
 
-  const element = findSelectedElement(content, state.selection);
+  const hasSelectionPanel = isWideLayout || !SHEET_TOOLS.includes(state.tool);
+  const element = hasSelectionPanel ? findSelectedElement(content, state.selection) : undefined;
   const canTypeOutline = state.tool === 'outline' && plan.outline.length === 0 && plan.isScaled;
   return (
     <>

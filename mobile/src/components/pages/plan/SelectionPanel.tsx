@@ -50,8 +50,6 @@ export function SelectionPanel({
             ? [{ icon: 'arrow-expand-horizontal', label: 'Width', onPress: openDetails } as const]
             : []),
         ];
-      case 'room':
-        return [{ icon: 'pencil-outline', label: 'Name', onPress: openDetails }];
       case 'crack':
         return [{ icon: 'pencil-outline', label: 'Details', onPress: openDetails }];
       case 'symbol':
@@ -59,6 +57,7 @@ export function SelectionPanel({
           { icon: 'rotate-right', label: 'Rotate', onPress: () => saveEdit([rotateSymbol(item)]) },
           { icon: 'swap-horizontal', label: 'Replace', onPress: openDetails },
         ];
+      case 'room':
       case 'note':
         return [{ icon: 'pencil-outline', label: 'Edit', onPress: openDetails }];
     }

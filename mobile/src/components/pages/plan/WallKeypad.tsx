@@ -81,8 +81,7 @@ export function WallKeypad({
           onPress={backspaceKey.onPress}
         />
         <KeypadButton
-          label="Close"
-          accessibilityLabel="Close shape"
+          label="Close shape"
           variant="primary"
           isDisabled={state.draftPoints.length < 3}
           onPress={() => dispatch({ type: 'closeDraft' })}
@@ -97,5 +96,5 @@ export function WallKeypad({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginLeft: -SPACING.sm },
   display: { flex: 1 },
-  closeButton: { width: '23%', height: SIZES.button },
+  closeButton: { width: '23%', minHeight: SIZES.button, paddingHorizontal: SPACING.sm },
 });

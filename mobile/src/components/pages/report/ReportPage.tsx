@@ -18,6 +18,7 @@ import { RowGroup } from '../../common/RowGroup';
 import { DiscardGuard } from '../../layout/DiscardGuard';
 import { Screen } from '../../layout/Screen';
 import { ScrollContent } from '../../layout/ScrollContent';
+import { DraftSurveysNotice } from './DraftSurveysNotice';
 import { MessageRow } from './MessageRow';
 import { MissingImagesSheet } from './MissingImagesSheet';
 import { ReadyReportCard } from './ReadyReportCard';
@@ -120,6 +121,9 @@ export function ReportPage({ content }: { content: ProjectContent }): ReactEleme
       footer={renderActions()}
     >
       <ScrollContent>
+        {state.status === 'idle' && !readyReport && problem === null && (
+          <DraftSurveysNotice content={content} choices={choices} />
+        )}
         <RowGroup>
           <SurveysRow content={content} choices={choices} onChange={changeChoices} />
           <MessageRow

@@ -69,7 +69,9 @@ export function SurveyFields({ survey, onChange, onRenameArea }: SurveyFieldsPro
         <ListRow
           icon="account-hard-hat-outline"
           title="Technician"
-          value={members.find(({ id }) => id === survey.technicianId)?.name ?? NOT_RECORDED_LABEL}
+          subtitle={
+            members.find(({ id }) => id === survey.technicianId)?.name ?? NOT_RECORDED_LABEL
+          }
           onPress={() => setOpenField('technician')}
         />
         <ListRow

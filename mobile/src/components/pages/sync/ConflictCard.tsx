@@ -40,13 +40,9 @@ function VersionPanel({ title, tone, version, fields, children }: VersionPanelPr
       </View>
       <View style={styles.fields}>
         {fields.map(({ label, text }) => (
-          <View accessible key={label} style={styles.field}>
-            <AppText variant="secondary" style={styles.fieldLabel}>
-              {label}
-            </AppText>
-            <AppText variant="bodyStrong" style={styles.fieldValue}>
-              {text}
-            </AppText>
+          <View accessible key={label}>
+            <AppText variant="caption">{label}</AppText>
+            <AppText>{text}</AppText>
           </View>
         ))}
       </View>
@@ -121,8 +117,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     borderRadius: RADII.card,
   },
-  fields: { flexGrow: 1, gap: SPACING.xs },
-  field: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  fieldLabel: { flex: 1 },
-  fieldValue: { flex: 3, minWidth: 0 },
+  fields: { flexGrow: 1, gap: SPACING.sm },
 });

@@ -7,9 +7,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { useUnits } from '../../../services/hooks';
-import { EmptyState } from '../../common/EmptyState';
 import { OptionSheet } from '../../common/OptionSheet';
-import { Sheet } from '../../common/Sheet';
 
 interface EarlierSurveySheetProps {
   /** From the earliest to the latest. */
@@ -26,17 +24,6 @@ export function EarlierSurveySheet({
   onClose,
 }: EarlierSurveySheetProps): ReactElement {
   const units = useUnits();
-  if (surveys.length === 0) {
-    return (
-      <Sheet title="Compare" onClose={onClose}>
-        <EmptyState
-          icon="compare-horizontal"
-          title="No earlier survey"
-          message="This is the first survey of this floor. On your next visit, open the project, tap New survey and choose a follow-up to see what moved."
-        />
-      </Sheet>
-    );
-  }
   const options = surveys
     .map((content) => ({
       value: content.survey.id,

@@ -1,23 +1,27 @@
 import {
   buildSurveyTopo,
   compareSurveys,
-  DEFAULT_TOPO_LAYERS,
   formatCalendarDate,
   formatComparisonPeriod,
   formatCount,
   listEarlierSurveys,
   summarizeSurvey,
 } from '@levelmark/core';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { useCompanyData, useUnits } from '../../../services/hooks';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
+import { RowGroup } from '../../common/RowGroup';
+import { SectionTitle } from '../../common/SectionTitle';
+import { Sheet } from '../../common/Sheet';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { WorkspaceLayout } from '../workspace/WorkspaceLayout';
 import { ComparisonPanel, type ComparisonView } from './ComparisonPanel';
 import { EarlierSurveySheet } from './EarlierSurveySheet';
-import { LayersSheet } from './LayersSheet';
+import { LayerSwitches } from './LayerSwitches';
 import { SectionPanel } from './SectionPanel';
 import { TooFewReadings } from './TooFewReadings';
 import { TopoCanvas } from './TopoCanvas';
@@ -25,10 +29,11 @@ import { TopoSummary } from './TopoSummary';
 import { useSectionTool } from './useSectionTool';
 
 export function TopoMode(): ReactElement {
-  const { content, projectContent } = useWorkspace();
+  const { content, projectContent, topoLayers } = useWorkspace();
   const { company } = useCompanyData();
   const units = useUnits();
-  const [layers, setLayers] = useState(DEFAULT_TOPO_LAYERS);
+  const navigation = useNavigation();
+  const isWideLayout = useIsWideLayout();
   const [openSheet, setOpenSheet] = useState<'layers' | 'earlierSurvey'>();
   const [earlierSurveyId, setEarlierSurveyId] = useState<string>();
   const [view, setView] = useState<ComparisonView>('change');
@@ -77,12 +82,21 @@ export function TopoMode(): ReactElement {
     return (
       <>
         <TopoSummary topo={surveyTopo} />
-        <Button
-          variant="outlined"
-          icon="compare-horizontal"
-          label="Compare with an earlier survey"
-          onPress={startComparison}
-        />
+        {earlierSurveys.length > 0 ? (
+          <Button
+            variant="outlined"
+            icon="compare-horizontal"
+            label="Compare with an earlier survey"
+            onPress={startComparison}
+          />
+        ) : (
+          <Button
+            variant="outlined"
+            icon="file-document-outline"
+            label="Make the report"
+            onPress={() => navigation.navigate('Report', { projectId: content.survey.projectId })}
+          />
+        )}
       </>
     );
   };
@@ -91,16 +105,29 @@ export function TopoMode(): ReactElement {
     <WorkspaceLayout
       subtitle={formatSubtitle()}
       headerActions={
-        hasCanvas && (
+        hasCanvas &&
+        !isWideLayout && (
           <IconButton icon="layers-outline" label="Layers" onPress={() => setOpenSheet('layers')} />
         )
       }
-      panel={hasCanvas && renderPanel()}
+      panel={
+        hasCanvas && (
+          <>
+            {renderPanel()}
+            {isWideLayout && (
+              <>
+                <SectionTitle>Layers</SectionTitle>
+                <LayerSwitches />
+              </>
+            )}
+          </>
+        )
+      }
     >
       {hasCanvas ? (
         <TopoCanvas
           topo={topo}
-          layers={layers}
+          layers={topoLayers}
           sectionTool={comparison ? undefined : sectionTool}
         />
       ) : (
@@ -113,7 +140,11 @@ export function TopoMode(): ReactElement {
         />
       )}
       {openSheet === 'layers' && (
-        <LayersSheet layers={layers} onChange={setLayers} onClose={closeSheet} />
+        <Sheet title="Layers" onClose={closeSheet}>
+          <RowGroup>
+            <LayerSwitches />
+          </RowGroup>
+        </Sheet>
       )}
       {openSheet === 'earlierSurvey' && (
         <EarlierSurveySheet

@@ -17,7 +17,6 @@ import { Card } from '../../common/Card';
 import { EmptyState } from '../../common/EmptyState';
 import { IconButton } from '../../common/IconButton';
 import { LengthSheet } from '../../common/LengthSheet';
-import { Notice } from '../../common/Notice';
 import { ScrollContent } from '../../layout/ScrollContent';
 import { useBackButton } from '../../layout/useBackButton';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
@@ -108,12 +107,6 @@ export function StationEntryView({ history, onDone }: StationEntryViewProps): Re
             onPress={() => setIsAddOpen(true)}
           />
         </View>
-        {isLevel && !plan.isScaled && (
-          <Notice
-            tone="warning"
-            message="This plan is unscaled, so the stations may not reach the wall’s end. Skip or add stations as needed."
-          />
-        )}
         {profile.stations.length > 0 && (
           <Card style={styles.chart}>
             <WallChart history={history} isCompact={!isWideLayout} />

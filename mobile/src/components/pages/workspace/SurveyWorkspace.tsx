@@ -1,11 +1,12 @@
 import { PortalProvider } from '@gorhom/portal';
 import {
+  DEFAULT_TOPO_LAYERS,
   getPlanBounds,
   hasSeriesReadings,
   type ProjectContent,
   type SurveyContent,
 } from '@levelmark/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { WorkspaceMode } from '../../../navigation/types';
 import { useCanvasController } from '../../canvas/useCanvasController';
@@ -36,11 +37,12 @@ function ActiveMode(): ReactElement {
   return <Mode />;
 }
 
-/** Holds what the four modes of a survey share: the viewport and the undo history. */
+/** Holds what outlasts a change of mode: the viewport, the undo history and the topo layers. */
 export function SurveyWorkspace({ onModeChange, ...props }: SurveyWorkspaceProps): ReactElement {
   const { content } = props;
   const editor = useSurveyEditor(content);
   const canvas = useCanvasController(getPlanBounds(content));
+  const [topoLayers, setTopoLayers] = useState(DEFAULT_TOPO_LAYERS);
 
   const setMode = (nextMode: WorkspaceMode): void => {
     if (canvas.isFitted) canvas.fitBounds(getPlanBounds(content));
@@ -48,7 +50,7 @@ export function SurveyWorkspace({ onModeChange, ...props }: SurveyWorkspaceProps
   };
 
   return (
-    <WorkspaceContext value={{ ...props, ...editor, canvas, setMode }}>
+    <WorkspaceContext value={{ ...props, ...editor, canvas, setMode, topoLayers, setTopoLayers }}>
       <PortalProvider>
         <ActiveMode />
       </PortalProvider>

@@ -8,10 +8,7 @@ import { PlanMode } from '../plan/PlanMode';
 
 export const MODE_COMPONENTS: Record<WorkspaceMode, ComponentType> = {
   plan: PlanMode,
-
   elevations: ElevationsMode,
-
   topo: TopoMode,
-
   walls: WallsMode,
 };

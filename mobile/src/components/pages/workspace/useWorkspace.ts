@@ -1,4 +1,4 @@
-import type { ProjectContent, SurveyContent, SurveyEditor } from '@levelmark/core';
+import type { ProjectContent, SurveyContent, SurveyEditor, TopoLayers } from '@levelmark/core';
 import { createContext, use } from 'react';
 
 import type { WorkspaceMode } from '../../../navigation/types';
@@ -10,6 +10,8 @@ interface Workspace extends SurveyEditor {
   canvas: CanvasController;
   mode: WorkspaceMode;
   setMode: (mode: WorkspaceMode) => void;
+  topoLayers: TopoLayers;
+  setTopoLayers: (layers: TopoLayers) => void;
   /** The plan item or photo pin that the route asks to select. */
   focusId: string | undefined;
 }

@@ -10,6 +10,9 @@ import { SwitchRow } from '../../../common/SwitchRow';
 import { TextField } from '../../../common/TextField';
 import { useWorkspace } from '../../workspace/useWorkspace';
 
+/** Choosing one of these keeps the sheet open, because the topo switch is likely to be needed. */
+const SLOPED_ROOM_NAMES = ['Garage', 'Porch'];
+
 interface RoomSheetProps {
   room: PlanItem;
   onChange: (room: PlanItem) => void;
@@ -26,6 +29,12 @@ export function RoomSheet({ room, onChange, onClose }: RoomSheetProps): ReactEle
     onClose();
   };
 
+  const chooseName = (commonName: string): void => {
+    const label = getUnusedRoomName(commonName, room, planItems);
+    if (SLOPED_ROOM_NAMES.includes(commonName)) setTypedName(label);
+    else submitName(label);
+  };
+
   return (
     <Sheet title="Room" onClose={() => submitName(name)}>
       <ChipRow>
@@ -34,7 +43,7 @@ export function RoomSheet({ room, onChange, onClose }: RoomSheetProps): ReactEle
             key={commonName}
             label={commonName}
             isSelected={commonName === name}
-            onPress={() => submitName(getUnusedRoomName(commonName, room, planItems))}
+            onPress={() => chooseName(commonName)}
           />
         ))}
       </ChipRow>

@@ -1,0 +1,39 @@
+import { groupBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ListRow } from '../../common/ListRow';
+import type { NodeSelection } from './useNodeSelection';
+
+/** Fills the free height of a tablet's panel. A row selects its room's next unmeasured node. */
+export function RoomProgressList({ selection }: { selection: NodeSelection }): ReactElement | null {
+  const { route, elevationsByNodeId } = selection.grid;
+  const nodes = route.filter((node) => node.isProposed || elevationsByNodeId.has(node.nodeId));
+  const roomGroups = Object.entries(groupBy(nodes, ({ room }) => room?.id ?? 'none'));
+  if (roomGroups.length < 2) return null;
+
+  return (
+    <ScrollView nestedScrollEnabled style={styles.list}>
+      {roomGroups.map(([roomId, roomNodes]) => {
+        const room = roomNodes[0]?.room;
+        const remainingNodes = roomNodes.filter(({ nodeId }) => !elevationsByNodeId.has(nodeId));
+        const [nextNode] = remainingNodes;
+        return (
+          <ListRow
+            key={roomId}
+            icon={nextNode ? 'dots-grid' : 'check'}
+            tone={nextNode ? 'brand' : 'success'}
+            title={room ? room.label || 'Unnamed room' : 'Rest of the floor'}
+            value={`${roomNodes.length - remainingNodes.length} of ${roomNodes.length}`}
+            onPress={nextNode && (() => selection.selectNode(nextNode))}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A height of 0 keeps a long list from pushing the keypad out of the panel.
+  list: { height: 0, flexGrow: 1 },
+});
