@@ -7,6 +7,7 @@ import { expect, test } from '../support/fixtures';
 import {
   chooseAction,
   clickDialogButton,
+  clickLink,
   openSite,
   pullSampleSurvey,
   pushSampleEdit,
