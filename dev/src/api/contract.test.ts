@@ -13,20 +13,8 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ACCOUNTS } from '../accounts';
 import { createChange, createFileForm, EMPTY_SYNC_REQUEST } from '../testing/apiClient';
 import { SAMPLE_PDF } from '../testing/sampleFiles';
-import { startTestServer } from '../testing/startTestServer';
 import { buildProject, buildReading } from '../testing/syncRecords';
-import { createMemoryApi } from './createMemoryApi';
-
-const BACKENDS = {
-  'in-memory API': async () => ({
-    connection: createMemoryApi().connection,
-    close: async () => undefined,
-  }),
-  'real server': async () => {
-    const { url, close } = await startTestServer({ hasProjects: false });
-    return { connection: { apiUrl: url }, close };
-  },
-};
+import { BACKENDS } from './contractBackends';
 
 describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
   let backend, anonymous, field, office, outsider;
