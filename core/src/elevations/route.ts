@@ -1,6 +1,6 @@
-import { groupBy, minBy, sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
-import { getDistance } from '../geometry/point';
+import { findNearestPoint } from '../geometry/point';
 import type { Point } from '../records/fields';
 import type { SurveyNode } from './surveyNodes';
 
@@ -23,13 +23,17 @@ function listSerpentineOrders(nodes: readonly SurveyNode[]): SurveyNode[][] {
 /** Orders `nodes` room by room, entering each time the room corner that is nearest. */
 export function buildRoute(nodes: readonly SurveyNode[], start: Point): SurveyNode[] {
   const route: SurveyNode[] = [];
-  let remainingRooms = Object.values(groupBy(nodes, getRoomKey)).map(listSerpentineOrders);
-  while (remainingRooms.length > 0) {
-    const position = route.at(-1) ?? start;
-    const nearestOrder =
-      minBy(remainingRooms.flat(), ([first]) => getDistance(first ?? position, position)) ?? [];
-    route.push(...nearestOrder);
-    remainingRooms = remainingRooms.filter((orders) => !orders.includes(nearestOrder));
+  let entrances = Object.values(groupBy(nodes, getRoomKey))
+    .flatMap(listSerpentineOrders)
+    .flatMap((order) =>
+      order[0] ? { x: order[0].x, y: order[0].y, room: order[0].room, order } : [],
+    );
+  let entrance = findNearestPoint(entrances, start);
+  while (entrance) {
+    const { room, order } = entrance;
+    route.push(...order);
+    entrances = entrances.filter((other) => other.room !== room);
+    entrance = findNearestPoint(entrances, order.at(-1) ?? start);
   }
   return route;
 }

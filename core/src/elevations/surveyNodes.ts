@@ -1,4 +1,4 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { compact, memoize, uniqBy } from 'es-toolkit';
 
 import { expandBounds, getBounds, isPointInBounds } from '../geometry/bounds';
 import { formatIndexAsLetters } from '../geometry/walls';
@@ -72,11 +72,16 @@ function createRoomFinder(
     room,
     bounds: expandBounds(getBounds(room.points), GRID_LINE_TOLERANCE_M),
   }));
-  return (node) =>
-    findRoomAt(
+  const listRoomsInRow = memoize((y: number) =>
+    rooms.filter(({ bounds }) => bounds.minY <= y && y <= bounds.maxY),
+  );
+  return (node) => {
+    const candidates = listRoomsInRow(node.y).filter(({ bounds }) => isPointInBounds(node, bounds));
+    return findRoomAt(
       node,
-      rooms.filter(({ bounds }) => isPointInBounds(node, bounds)).map(({ room }) => room),
+      candidates.map(({ room }) => room),
     );
+  };
 }
 
 /**
@@ -95,14 +100,16 @@ export function listSurveyNodes(
     ...(earlierContent ? listMeasuredNodes(earlierContent, outline) : []),
     ...addedNodes,
   ];
-  const gridNodes = listGridNodes(outline, gridSpacingM);
+  const selectedNodeIds = new Set(selectedNodes.map(({ nodeId }) => nodeId));
+  const gridNodes = listGridNodes(outline, gridSpacingM).filter(
+    ({ nodeId }) => !selectedNodeIds.has(nodeId),
+  );
   const allNodes = [
     ...selectedNodes,
     ...listCornerNodes(outline),
     ...removeRedundantNodes(gridNodes, selectedNodes, gridSpacingM),
   ];
 
-  const selectedNodeIds = new Set(selectedNodes.map(({ nodeId }) => nodeId));
   const repeatsEarlierSurvey =
     earlierContent?.survey.gridSpacingM === gridSpacingM && earlierContent.readings.length > 0;
   const findRoom = createRoomFinder(content.planItems);

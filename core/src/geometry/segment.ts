@@ -1,13 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import type { Point } from '../records/fields';
-import {
-  getCrossProduct,
-  getDistance,
-  getDotProduct,
-  interpolatePoint,
-  subtractPoints,
-} from './point';
+import { getCrossProduct, getDistance, subtractPoints } from './point';
 
 const CONTACT_TOLERANCE_M = 1e-6;
 
@@ -21,11 +15,13 @@ export function getSegmentLength({ start, end }: Segment): number {
 }
 
 export function findNearestPointOnSegment(point: Point, { start, end }: Segment): Point {
-  const vector = subtractPoints(end, start);
-  const squaredLength = getDotProduct(vector, vector);
-  const projection = getDotProduct(subtractPoints(point, start), vector);
+  // Scalars avoid temporary points, which dominate snapping and scan conversion without a JIT.
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
   const fraction = squaredLength === 0 ? 0 : clamp(projection / squaredLength, 0, 1);
-  return interpolatePoint(start, end, fraction);
+  return { x: start.x + deltaX * fraction, y: start.y + deltaY * fraction };
 }
 
 export function getDistanceToSegment(point: Point, segment: Segment): number {

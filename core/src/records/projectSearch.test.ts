@@ -1,16 +1,17 @@
 import { expect, test } from 'vitest';
 
-import { createProjectMatcher } from './projectSearch';
+import { createProjectSearch } from './projectSearch';
 
 const project = { clientName: 'Cañon’s Edge Trust', address: '418 St. Mary Dr, #2' };
+const searchProjects = createProjectSearch([{ project }]);
 
 test.each(['', '  ', 'CANONS', "cañon's", 'Can\u0303on', 'mary 418', 'st mary dr.', 'trust, 418'])(
   'matches the query %j',
   (query) => {
-    expect(createProjectMatcher(query)(project)).toBe(true);
+    expect(searchProjects(query)).toEqual([{ project }]);
   },
 );
 
 test('requires every word of the query', () => {
-  expect(createProjectMatcher('trust elm')(project)).toBe(false);
+  expect(searchProjects('trust elm')).toEqual([]);
 });

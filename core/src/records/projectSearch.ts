@@ -1,14 +1,12 @@
-import { deburr } from 'es-toolkit';
+import { deburr, once } from 'es-toolkit';
 
 import { cleanTypedText } from '../admin/typedText';
 import type { Project } from './project';
 
-// A keystroke searches every project, and an unchanged project keeps its identity.
-const searchTextsByProject = new WeakMap<Project, string>();
-
 /** Removes the differences of case, accents and punctuation. */
 export function normalizeSearchText(text: string): string {
-  return deburr(cleanTypedText(text))
+  return cleanTypedText(text)
+    .replaceAll(/[^ -~]+/g, deburr)
     .toLowerCase()
     .replaceAll(/['‘’.]/g, '')
     .replaceAll(/[,#]/g, ' ');
@@ -18,21 +16,22 @@ export function listSearchWords(query: string): string[] {
   return normalizeSearchText(query).match(/\S+/g) ?? [];
 }
 
-function getSearchText(project: Project): string {
-  const cachedText = searchTextsByProject.get(project);
-  if (cachedText !== undefined) return cachedText;
-  const searchText = normalizeSearchText(`${project.clientName} ${project.address}`);
-  searchTextsByProject.set(project, searchText);
-  return searchText;
-}
-
-/** Matches a project whose client name and address together hold every word of `query`. */
-export function createProjectMatcher(query: string): (project: Project) => boolean {
-  const words = listSearchWords(query);
-  return (project) => {
-    // Without a query, the list opens without normalizing any text.
-    if (words.length === 0) return true;
-    const searchText = getSearchText(project);
-    return words.every((word) => searchText.includes(word));
+/** Returns a search for the `items` whose client name and address together hold every word of a query. */
+export function createProjectSearch<Item extends { project: Project }>(
+  items: readonly Item[],
+): (query: string) => readonly Item[] {
+  // The texts are normalized on the first keystroke, so that the list opens without them.
+  const listEntries = once(() =>
+    items.map((item) => ({
+      item,
+      text: normalizeSearchText(`${item.project.clientName} ${item.project.address}`),
+    })),
+  );
+  return (query) => {
+    const words = listSearchWords(query);
+    if (words.length === 0) return items;
+    let entries = listEntries();
+    for (const word of words) entries = entries.filter(({ text }) => text.includes(word));
+    return entries.map(({ item }) => item);
   };
 }

@@ -1,4 +1,4 @@
-import { createProjectMatcher } from '@levelmark/core';
+import { createProjectSearch } from '@levelmark/core';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,13 +31,14 @@ export function ProjectList({ summaries, selectedProjectId }: ProjectListProps):
   const [isRefreshing, setIsRefreshing] = useState(false);
   const deferredQuery = useDeferredValue(query);
 
-  const matches = useMemo(() => {
-    const matchesQuery = createProjectMatcher(deferredQuery);
-    return summaries.filter(
-      ({ project }) =>
-        (filter === 'all' || project.assigneeId === memberId) && matchesQuery(project),
-    );
-  }, [summaries, deferredQuery, filter, memberId]);
+  const searchProjects = useMemo(
+    () =>
+      createProjectSearch(
+        summaries.filter(({ project }) => filter === 'all' || project.assigneeId === memberId),
+      ),
+    [summaries, filter, memberId],
+  );
+  const matches = useMemo(() => searchProjects(deferredQuery), [searchProjects, deferredQuery]);
 
   const refreshList = (): void => {
     setIsRefreshing(true);
