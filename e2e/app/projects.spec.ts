@@ -79,3 +79,10 @@ test('displays figures in the units that the member selects', async ({ page, ope
   await openProject(page);
   await expect(getVisibleText(page, '−46 mm')).toBeVisible();
 });
+
+test('lists equipment with its serial number in the Library', async ({ page, openApp }) => {
+  await openApp();
+  await selectTab(page, 'Library');
+  await selectTab(page, 'Equipment');
+  await expect(getVisibleText(page, 'Serial DA-20418')).toBeVisible();
+});

@@ -136,3 +136,16 @@ test('restores the losing version of a conflict', async ({ page, phone }) => {
   await tapButton(page, 'Use the other version');
   expect(await pullItemLabels(page, phone)).toContain('Galley');
 });
+
+test('turns the north arrow', async ({ page, phone }) => {
+  await page.getByLabel('North arrow').selectOption('90° clockwise');
+  expect((await pullSavedSurvey(page, phone)).plan.northAngleDeg).toBe(90);
+});
+
+test('adds the selected symbol', async ({ page, phone }) => {
+  await tapButton(page, 'Symbol');
+  await page.getByLabel('Symbol to add').selectOption('Helical pier');
+  await pressOnPlan(page, await pullSampleSurvey(phone), [20, 30]);
+  const { planItems } = await pullSavedSurvey(page, phone);
+  expect(planItems.map(({ symbolId }) => symbolId)).toContain('helical-pier');
+});

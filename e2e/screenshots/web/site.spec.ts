@@ -9,6 +9,8 @@ import {
   generateAndShareReport,
   openSite,
   PROJECT_TABS,
+  pullSampleSurvey,
+  pushSampleEdit,
   SAMPLE_PATH,
   selectOnPlan,
   visitPage,
@@ -104,4 +106,11 @@ test('empty, loading and error states', async ({ page, saveScreenshot }) => {
   await saveScreenshot('projects-loading');
   await (await pendingRoute.promise).abort();
   await saveScreenshot('projects-error');
+});
+
+test('a deleted survey', async ({ page, server, saveScreenshot }) => {
+  const phone = await signIn(server.url, ACCOUNTS.field);
+  await pushSampleEdit(phone, { ...(await pullSampleSurvey(phone)).survey, deleted: true });
+  await openSite(page, 'office', `${SAMPLE_PATH}/overview`);
+  await saveScreenshot('project-deleted-survey');
 });

@@ -18,6 +18,7 @@ import { SymbolGlyph } from '../../symbols/SymbolGlyph';
 import { useSurveyContext } from '../projectContext';
 import { DraftControls } from './DraftControls';
 import { ElementPicker } from './ElementPicker';
+import { NorthSelect } from './NorthSelect';
 import { SelectionPanel } from './SelectionPanel';
 import { rewordForMouse } from './tools';
 import type { PlanEditor } from './usePlanEditor';
@@ -103,6 +104,7 @@ export function PlanPanel({ editor }: { editor: PlanEditor }): ReactElement {
       </div>
       {symbolPicker}
       {state.tool === 'select' && <ElementPicker editor={editor} />}
+      {state.tool === 'select' && <NorthSelect />}
       {isDraftTool(state, content.plan) && <DraftControls editor={editor} />}
       {state.tool === 'note' && state.draftPoints.length > 0 && (
         <CommitInput
