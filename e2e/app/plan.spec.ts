@@ -61,6 +61,15 @@ test.describe('the sample plan', () => {
     await expect(getButton(page, 'Undo')).toBeDisabled();
   });
 
+  test('selects a crack from the list of a tablet', async ({ page }) => {
+    await page.setViewportSize({ width: 820, height: 1180 });
+
+    await tapButton(page, /^Crack C2/);
+    await tapButton(page, 'Details');
+
+    await expect(page.getByRole('dialog', { name: 'Crack C2' })).toBeVisible();
+  });
+
   test('keeps the details of a traced crack', async ({ page }) => {
     await tapButton(page, 'Crack');
     await dragOnPlan(page, [30, 45], [24, 46], [20, 44]);

@@ -58,6 +58,6 @@ test('new survey and survey details', async ({ page, openApp, saveScreenshot }) 
   await page.getByRole('radio', { name: 'Follow-up' }).click();
   await tapButton(page, 'Start survey');
   await saveScreenshot('survey-follow-up-start');
-  await tapPlan(page, [30, 10]);
+  await tapPlan(page, [5, 45]);
   await saveScreenshot('elevations-correction-reminder');
 });

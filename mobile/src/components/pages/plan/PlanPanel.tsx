@@ -5,6 +5,7 @@ import { Button } from '../../common/Button';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { ActionPanel } from './ActionPanel';
+import { MarkupList } from './MarkupList';
 import { PlanToolbar } from './PlanToolbar';
 import { SelectionPanel } from './SelectionPanel';
 import type { ToolButtonProps } from './ToolButton';
@@ -57,6 +58,7 @@ export function PlanPanel({
       )}
       {(isWideLayout || !element) && <PlanToolbar editor={editor} />}
       {element && <SelectionPanel editor={editor} element={element} />}
+      {isWideLayout && <MarkupList dispatch={dispatch} />}
     </>
   );
 }
