@@ -9,6 +9,7 @@ import type { Plan } from '../records/plan';
 import type { PlanItem } from '../records/planItem';
 import type { Survey } from '../records/survey';
 import { createSurveyRecordBase } from '../records/syncedRecord';
+import { getDoorSwing } from './doorSwing';
 
 const PHOTO_PIN_MARGIN_M = 5;
 const EMPTY_PLAN_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 14, maxY: 14 };
@@ -43,7 +44,8 @@ export function getItemCenter(item: PlanItem): Point {
 }
 
 function listDrawnPoints({ plan, planItems }: PlanDrawing): Point[] {
-  return [...plan.outline, ...planItems.flatMap((item) => item.points)];
+  const doorTips = filterItemsByKind(planItems, 'door').map((door) => getDoorSwing(door).tip);
+  return [...plan.outline, ...planItems.flatMap((item) => item.points), ...doorTips];
 }
 
 /** Returns the bounding box of everything on the plan; for an empty plan, a house-sized square. */
