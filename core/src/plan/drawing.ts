@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-import { type Bounds, expandBounds, getBounds, getBoundsCenter } from '../geometry/bounds';
+import { getBounds, getBoundsCenter } from '../geometry/bounds';
 import { getPolygonArea, isPointInPolygon } from '../geometry/polygon';
 import type { PlanSymbol } from '../records/company';
 import type { SurveyContent } from '../records/content';
@@ -9,10 +9,6 @@ import type { Plan } from '../records/plan';
 import type { PlanItem } from '../records/planItem';
 import type { Survey } from '../records/survey';
 import { createSurveyRecordBase } from '../records/syncedRecord';
-import { getDoorSwing } from './doorSwing';
-
-const PHOTO_PIN_MARGIN_M = 5;
-const EMPTY_PLAN_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: 14, maxY: 14 };
 
 /** The records of a survey that are drawn on its plan. */
 export type PlanDrawing = Pick<SurveyContent, 'plan' | 'planItems' | 'photoPins'>;
@@ -41,22 +37,6 @@ export function getItemPosition(item: PlanItem): Point {
 
 export function getItemCenter(item: PlanItem): Point {
   return getBoundsCenter(getBounds(item.points));
-}
-
-function listDrawnPoints({ plan, planItems }: PlanDrawing): Point[] {
-  const doorTips = filterItemsByKind(planItems, 'door').map((door) => getDoorSwing(door).tip);
-  return [...plan.outline, ...planItems.flatMap((item) => item.points), ...doorTips];
-}
-
-/** Returns the bounding box of everything on the plan; for an empty plan, a house-sized square. */
-export function getPlanBounds(drawing: PlanDrawing): Bounds {
-  const points = [...listDrawnPoints(drawing), ...drawing.photoPins];
-  return points.length === 0 ? EMPTY_PLAN_BOUNDS : getBounds(points);
-}
-
-/** Pins do not count as drawing here, or each one would extend the bounds for the next. */
-export function getPhotoPinBounds(drawing: PlanDrawing): Bounds {
-  return expandBounds(getPlanBounds({ ...drawing, photoPins: [] }), PHOTO_PIN_MARGIN_M);
 }
 
 export function getPlanAreaM2(plan: Plan): number | undefined {

@@ -1,5 +1,6 @@
 export * from './cracks';
 export * from './drawing';
+export * from './planBounds';
 export { isDraftTool } from './editor/draft';
 export * from './editor/reducePlanEditor';
 export { findSelectedElement, type SelectedElement } from './editor/selection';

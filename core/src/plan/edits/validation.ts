@@ -6,7 +6,7 @@ import type { SurveyContent } from '../../records/content';
 import type { Point } from '../../records/fields';
 import type { Vertex } from '../../records/plan';
 import type { SyncedRecord } from '../../records/syncedRecord';
-import { getPhotoPinBounds } from '../drawing';
+import { getPhotoPinBounds } from '../planBounds';
 
 export const CROSSING_WALLS_ERROR = 'Walls can’t cross or double back on each other';
 

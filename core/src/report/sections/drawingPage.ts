@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import { getBounds } from '../../geometry/bounds';
-import { getPlanBounds } from '../../plan/drawing';
+import { getPlanBounds } from '../../plan/planBounds';
 import { buildNorthArrowScene, getNorthArrowCenter } from '../../plan/scene/northArrowScene';
 import { buildScaleBarScene } from '../../plan/scene/scaleBarScene';
 import type { SurveyContent } from '../../records/content';

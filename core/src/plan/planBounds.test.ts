@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getPlanBounds } from './drawing';
+import { getPlanBounds } from './planBounds';
 
 test('includes a door that swings outward in the plan bounds', () => {
   const outline = [
