@@ -8,12 +8,17 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
   return (
     <View style={styles.container}>
       <ActivityIndicator size="large" color={COLORS.brand} aria-label={message ?? 'Loading'} />
-      {message !== undefined && <AppText variant="secondary">{message}</AppText>}
+      {message !== undefined && (
+        <AppText variant="secondary" style={styles.message}>
+          {message}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  message: { textAlign: 'center' },
   container: {
     flexGrow: 1,
     minHeight: 120,

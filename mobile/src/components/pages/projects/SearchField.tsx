@@ -57,5 +57,8 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.regular,
     fontSize: TEXT_STYLES.body.fontSize,
     color: COLORS.text,
+    // The caret shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });
