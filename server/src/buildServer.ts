@@ -16,6 +16,7 @@ import { registerExportRoutes } from './export/routes';
 import { type App, createApp } from './http/app';
 import { registerHealthRoutes } from './http/healthRoutes';
 import { registerOpenApi } from './http/openApi';
+import { trackRunningRequests } from './http/runningRequests';
 import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerWebSite } from './http/webSite';
 import { registerMediaRoutes } from './media/routes';
@@ -57,8 +58,11 @@ export async function buildServer(dependencies: ServerDependencies): Promise<App
 
   // The access hook applies to this scope only, so the site's files need no session.
   await app.register((api: App, _options, done) => {
+    const drainRequests = trackRunningRequests(api);
     registerAccessControl(api, dependencies);
     for (const registerRoutes of ROUTE_GROUPS) registerRoutes(api, dependencies);
+    // Close hooks run in reverse order, so requests finish before a route's workers stop.
+    api.addHook('onClose', drainRequests);
     done();
   });
   return app;

@@ -1,5 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 
+import { once } from 'es-toolkit';
+
 import { buildServer } from './buildServer';
 import { createDependencies } from './createDependencies';
 import { migrateDatabase } from './database/migrate';
@@ -22,10 +24,10 @@ await runCommand(async () => {
     setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
     done();
   });
-  server.addHook('onClose', async () => {
-    await stopMaintenance();
+  const stopServer = once(async () => {
+    await Promise.all([server.close(), stopMaintenance()]);
     await dependencies.database.$client.end();
   });
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.close());
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void stopServer());
   await server.listen({ host: settings.HOST, port: settings.PORT });
 });

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import { setTimeout } from 'node:timers/promises';
 
 import cors from '@fastify/cors';
 import { buildServer } from '@levelmark/server/buildServer';
@@ -11,9 +10,6 @@ import type { App } from '@levelmark/server/http/app';
 import { seedDatabase } from '../seed/seedDatabase';
 import { createDevDependencies, type DevDependencyOptions } from './createDevDependencies';
 import { registerPrintRoute } from './printRoute';
-
-const DRAIN_TIMEOUT_MS = 2000;
-const DRAIN_POLL_INTERVAL_MS = 20;
 
 interface SeededServerOptions extends Omit<DevDependencyOptions, 'publicUrl'> {
   host: string;
@@ -36,26 +32,6 @@ function getPort(httpServer: Server): number {
   return address.port;
 }
 
-/** A handler outlives its closed connection, and would query a pool that has ended. */
-function drainRequestsOnClose(server: App): void {
-  const runningRequestIds = new Set<string>();
-  server.addHook('onRequest', ({ id }, _reply, done) => {
-    runningRequestIds.add(id);
-    done();
-  });
-  server.addHook('onSend', ({ id }, _reply, _payload, done) => {
-    runningRequestIds.delete(id);
-    done();
-  });
-  server.addHook('onClose', async () => {
-    const deadlineMs = performance.now() + DRAIN_TIMEOUT_MS;
-    // The first wait lets a request leave the access hook, which runs before the hooks above.
-    do {
-      await setTimeout(DRAIN_POLL_INTERVAL_MS);
-    } while (runningRequestIds.size > 0 && performance.now() < deadlineMs);
-  });
-}
-
 async function buildSeededServer(
   dependencies: ServerDependencies,
   hasProjects: boolean,
@@ -66,7 +42,6 @@ async function buildSeededServer(
   // The browser preview has another origin. It sends a bearer token, never the cookie.
   await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 600 });
   registerPrintRoute(server);
-  drainRequestsOnClose(server);
   await server.ready();
   return server;
 }

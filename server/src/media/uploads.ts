@@ -28,6 +28,8 @@ function rethrowUploadError(error: unknown): never {
 }
 
 async function receiveFile(request: FastifyRequest, path: string): Promise<void> {
+  // The multipart parser would wait forever for a request that is already aborted.
+  if (request.raw.destroyed) throw new Error('The request was aborted before its body was read');
   const part = request.isMultipart() ? await request.file({ limits: MULTIPART_LIMITS }) : undefined;
   if (part?.fieldname !== FILE_FIELD_NAME) {
     throw new ApiError(
