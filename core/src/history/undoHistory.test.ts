@@ -30,6 +30,14 @@ describe('undo history', () => {
     expect(editor.getItem('crack').widthMm).toBe(2);
   });
 
+  it('undoes a crack that sync renumbered since', () => {
+    const editor = new TestEditor().selectTool('crack');
+    editor.tapAt(3, 3);
+    editor.content = applySurveyEdit(editor.content, [{ ...editor.getItem('crack'), label: 'C2' }]);
+    editor.undoStep();
+    expect(editor.listItems('crack')).toEqual([]);
+  });
+
   it('drops the redo steps on a new edit', () => {
     const editor = new TestEditor().selectTool('symbol');
     editor.tapAt(3, 3);

@@ -1,5 +1,6 @@
 import { listSurveyRecords, type SurveyContent } from '../records/content';
-import { createTombstone, hasEqualContent, type SyncedRecord } from '../records/syncedRecord';
+import { createTombstone, type SyncedRecord } from '../records/syncedRecord';
+import { hasEqualContentExceptNumber } from '../sync/itemNumbers';
 
 const MAX_UNDO_STEP_COUNT = 50;
 
@@ -61,7 +62,7 @@ function invertStep(step: UndoStep, content: SurveyContent): UndoStep {
   return step
     .filter(({ after }) => {
       const current = recordsById.get(after.id);
-      return current ? hasEqualContent(current, after) : after.deleted;
+      return current ? hasEqualContentExceptNumber(current, after) : after.deleted;
     })
     .map(({ before, after }) => ({ before: after, after: before }));
 }

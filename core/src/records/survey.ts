@@ -29,9 +29,13 @@ export const surveySchema = z.object({
 });
 export type Survey = z.infer<typeof surveySchema>;
 
-/** Sorts surveys from the earliest to the latest. */
+/** Sorts surveys from the earliest to the latest, in the same order on every device. */
 export function compareSurveysByDate(first: Survey, second: Survey): number {
-  return first.date - second.date || first.createdAt - second.createdAt;
+  return (
+    first.date - second.date ||
+    first.createdAt - second.createdAt ||
+    first.id.localeCompare(second.id, 'en')
+  );
 }
 
 export const SURVEY_STATUS_LABELS: Record<Survey['status'], string> = {

@@ -39,3 +39,8 @@ test('shows a deletion of any record of the sample house', () => {
     ]);
   }
 });
+
+test('lists no difference for the number of a crack', () => {
+  const crack = later.planItems.find(({ kind }) => kind === 'crack');
+  expect(describeConflict(crack, { ...crack, label: 'C99' }, context).differences).toEqual([]);
+});

@@ -1,5 +1,6 @@
 export * from './copyProject';
 export * from './describeConflict';
+export { hasEqualContentExceptNumber, isNumberedItem, keepItemNumber } from './itemNumbers';
 export * from './localEdits';
 export * from './pullPage';
 export * from './resolvePush';

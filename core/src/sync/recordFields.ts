@@ -116,7 +116,8 @@ function listPlanItemFields(
   { companyData, units }: DescriptionContext,
 ): RecordFields {
   return {
-    Name: item.label,
+    // A crack's label is its number, which is the same whichever version is selected.
+    Name: item.kind === 'crack' ? undefined : item.label,
     Note: item.text,
     Symbol: findName(companyData.symbols, item.symbolId),
     Type: item.crackType && CRACK_TYPE_LABELS[item.crackType],

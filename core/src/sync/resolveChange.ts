@@ -1,5 +1,6 @@
 import type { AuthoredRecord, Change } from '../api/sync';
 import { hasEqualContent, type SyncedRecord } from '../records/syncedRecord';
+import { hasEqualContentExceptNumber } from './itemNumbers';
 import { findProjectRejection, findRecordRejection } from './rejections';
 import { applyServerFields } from './serverFields';
 import type { ChangeRejection, PushContext, ServerRecord } from './serverRecord';
@@ -50,7 +51,9 @@ export function resolveChange(
   const recordRejection = findRecordRejection(record, stored?.record);
   if (recordRejection) return { action: 'reject', rejection: recordRejection };
 
-  if (stored && hasEqualContent(record, stored.record)) return { action: 'keep', current: stored };
+  if (stored && hasEqualContentExceptNumber(record, stored.record)) {
+    return { action: 'keep', current: stored };
+  }
   if (stored?.record.recordType === 'project' && stored.record.deleted) {
     if (stored.record.isPurged && record.deleted) return { action: 'keep', current: stored };
     if (!stored.record.isPurged && !record.deleted && change.isRestore) {

@@ -1,9 +1,9 @@
-import { buildProject, buildReading } from '@levelmark/dev/testing/syncRecords';
+import { buildCrack, buildProject, buildReading } from '@levelmark/dev/testing/syncRecords';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { LIMITS } from '../api/limits';
-import { resolvePush } from './resolvePush';
+import { parseChange, resolvePush } from './resolvePush';
 
 const { project, survey } = buildProject();
 const context = { companyId: project.companyId, memberId: project.createdBy, nowMs: 1000 };
@@ -21,7 +21,7 @@ function pushChange(change, storedRecords = [project], snapshot = {}) {
     version: STORED_VERSION,
     editVersion: STORED_VERSION,
   }));
-  const changes = [{ changeId: 'change', baseVersion: STORED_VERSION, ...change }];
+  const changes = [parseChange({ changeId: 'change', baseVersion: STORED_VERSION, ...change })];
   return resolvePush(
     changes,
     { version: STORED_VERSION, records, results: [], usages: [], ...snapshot },
@@ -96,4 +96,23 @@ test('rejects a new reading in a full survey', () => {
   expect(pushChange({ record: createReading(1, 1) }, [project], { usages }).code).toBe(
     'limit_exceeded',
   );
+});
+
+describe('a change with the number that a crack had before it was renumbered', () => {
+  const crack = buildCrack(survey, 'crack', 'C1');
+  const storedRecords = [project, { ...crack, label: 'C2', updatedAt: 900 }];
+
+  test('is no conflict when nothing else differs', () => {
+    expect(pushChange({ record: crack, baseVersion: 0 }, storedRecords).status).toBe('applied');
+  });
+
+  test('keeps the stored number', () => {
+    const { current } = pushChange({ record: { ...crack, widthMm: 2 } }, storedRecords);
+    expect(current.record).toMatchObject({ label: 'C2', widthMm: 2 });
+  });
+
+  test('is returned unchanged when it loses a conflict', () => {
+    const record = { ...crack, widthMm: 2 };
+    expect(pushChange({ record, baseVersion: 0 }, storedRecords).loser.record).toEqual(record);
+  });
 });

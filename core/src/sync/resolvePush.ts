@@ -1,8 +1,14 @@
 import type { AuthoredRecord, Change, ChangeResult } from '../api/sync';
-import { syncedRecordSchema } from '../records/syncedRecord';
+import { type SyncedRecord, syncedRecordSchema } from '../records/syncedRecord';
+import { assignItemNumber, isNumberedItem, keepItemNumber } from './itemNumbers';
 import { describeInvalidRecord } from './rejections';
 import { resolveChange } from './resolveChange';
-import { getVersionedRecord, type PushContext, type ServerRecord } from './serverRecord';
+import {
+  type ChangeRejection,
+  getVersionedRecord,
+  type PushContext,
+  type ServerRecord,
+} from './serverRecord';
 import {
   countAddedItems,
   findLimitRejection,
@@ -11,11 +17,18 @@ import {
   type SurveyUsage,
 } from './surveyLimits';
 
+type ValidChange = Change & { record: SyncedRecord };
+
+export type ParsedChange = ValidChange | { changeId: string; rejection: ChangeRejection };
+
 /** The part of a company's data that a push depends on. */
 export interface PushSnapshot {
   /** The company's highest record version. */
   version: number;
-  /** At least the changed records and their projects. */
+  /**
+   * At least the changed records and their projects. A changed crack or pin also needs its
+   * project's surveys, cracks and pins.
+   */
   records: readonly ServerRecord[];
   /** At least the earlier results of the pushed `changeId`s. */
   results: readonly ChangeResult[];
@@ -34,16 +47,31 @@ interface PushState {
   version: number;
   recordsById: Map<string, ServerRecord>;
   itemCounts: Map<string, number>;
+  pushedRecords: SyncedRecord[];
 }
 
-function createPushState({ version, records, usages }: PushSnapshot): PushState {
+export function parseChange(change: Change): ParsedChange {
+  const { data: record, error } = syncedRecordSchema.safeParse(change.record);
+  if (error) return { changeId: change.changeId, rejection: describeInvalidRecord(error) };
+  return { ...change, record };
+}
+
+export function filterValidChanges(changes: readonly ParsedChange[]): ValidChange[] {
+  return changes.filter((change) => 'record' in change);
+}
+
+function createPushState(
+  changes: readonly ParsedChange[],
+  { version, records, usages }: PushSnapshot,
+): PushState {
   const itemCounts = new Map<string, number>();
   for (const usage of usages) {
     const usageKey = getUsageKey(usage);
     itemCounts.set(usageKey, (itemCounts.get(usageKey) ?? 0) + usage.itemCount);
   }
   const recordsById = new Map(records.map((stored) => [stored.record.id, stored]));
-  return { version, recordsById, itemCounts };
+  const pushedRecords = filterValidChanges(changes).map(({ record }) => record);
+  return { version, recordsById, itemCounts, pushedRecords };
 }
 
 function buildResult(changeId: string, stored: ServerRecord, loser?: AuthoredRecord): ChangeResult {
@@ -52,14 +80,22 @@ function buildResult(changeId: string, stored: ServerRecord, loser?: AuthoredRec
   return { status: 'applied', changeId, current };
 }
 
-function applyChange(change: Change, state: PushState, context: PushContext): ChangeResult {
-  const { changeId } = change;
-  const { data: record, error } = syncedRecordSchema.safeParse(change.record);
-  if (error) return { status: 'rejected', changeId, ...describeInvalidRecord(error) };
+/** Only a winner is numbered: a client recognizes that its change lost by the unchanged loser. */
+function numberWinner(winner: SyncedRecord, state: PushState): SyncedRecord {
+  const record = keepItemNumber(winner, state.recordsById.get(winner.id)?.record);
+  if (!isNumberedItem(record) || record.deleted) return record;
+  const storedRecords = [...state.recordsById.values()].map((stored) => stored.record);
+  return assignItemNumber(record, storedRecords, state.pushedRecords);
+}
 
+function applyChange(change: ParsedChange, state: PushState, context: PushContext): ChangeResult {
+  const { changeId } = change;
+  if ('rejection' in change) return { status: 'rejected', changeId, ...change.rejection };
+
+  const { record } = change;
   const stored = state.recordsById.get(record.id);
   const project = state.recordsById.get(record.projectId)?.record;
-  const resolution = resolveChange({ ...change, record }, stored, project, context);
+  const resolution = resolveChange(change, stored, project, context);
   if (resolution.action === 'reject') {
     return { status: 'rejected', changeId, ...resolution.rejection };
   }
@@ -73,7 +109,12 @@ function applyChange(change: Change, state: PushState, context: PushContext): Ch
   if (limitRejection) return { status: 'rejected', changeId, ...limitRejection };
 
   state.version += 1;
-  const written = { ...resolution.winner, version: state.version, editVersion: state.version };
+  const written = {
+    record: numberWinner(resolution.winner.record, state),
+    updatedBy: resolution.winner.updatedBy,
+    version: state.version,
+    editVersion: state.version,
+  };
   state.recordsById.set(record.id, written);
   state.itemCounts.set(usageKey, itemCount);
   return buildResult(changeId, written, resolution.loser);
@@ -81,11 +122,11 @@ function applyChange(change: Change, state: PushState, context: PushContext): Ch
 
 /** Decides `changes` in order. The caller stores the outcome atomically. */
 export function resolvePush(
-  changes: readonly Change[],
+  changes: readonly ParsedChange[],
   snapshot: PushSnapshot,
   context: PushContext,
 ): PushOutcome {
-  const state = createPushState(snapshot);
+  const state = createPushState(changes, snapshot);
   const resultsByChangeId = new Map(snapshot.results.map((result) => [result.changeId, result]));
   const results: ChangeResult[] = [];
   for (const change of changes) {

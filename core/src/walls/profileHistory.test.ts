@@ -4,7 +4,11 @@ import { createTestSurvey } from '../elevations/testSurvey';
 import { applySurveyEdit, type SurveyContent } from '../records/content';
 import type { Point } from '../records/fields';
 import type { Station } from '../records/wallProfile';
-import { listProposedProfileHistories, listWallProfileHistories } from './profileHistory';
+import {
+  findMatchingProfile,
+  listProposedProfileHistories,
+  listWallProfileHistories,
+} from './profileHistory';
 import { formatWallProfileTitle } from './profileText';
 import { listStationRows } from './stationRows';
 import { createWallProfile, type ProfileLocation } from './wallProfiles';
@@ -44,6 +48,12 @@ describe('a wall profile', () => {
     expect(
       compareWithEarlier(addProfile(createTestSurvey(), [{ distM, valueMm: -10 }]))?.changeMm,
     ).toBe(expected);
+  });
+
+  it('is found beside one that another device added 5 cm away', () => {
+    const nearby = { ...PLUMB, distanceAlongWallM: 1.05 };
+    const content = addProfile(addProfile(createTestSurvey(), [], PLUMB), [], nearby);
+    expect(findMatchingProfile(content, nearby)).toMatchObject(nearby);
   });
 
   it('still matches after a corner is added elsewhere', () => {

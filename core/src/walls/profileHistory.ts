@@ -12,6 +12,7 @@ import {
   findProfileWall,
   hasForeignReference,
   isSameProfileLocation,
+  type ProfileLocation,
 } from './wallProfiles';
 
 export interface DatedStations {
@@ -58,7 +59,11 @@ function haveSameReference(first: SurveyProfile, second: SurveyProfile): boolean
   return getDistance(firstPosition, secondPosition) <= REFERENCE_TOLERANCE_M;
 }
 
-function findMatchingProfile(content: SurveyContent, target: WallProfile): WallProfile | undefined {
+/** Returns the nearest match, because two offline devices can each add a profile near `target`. */
+export function findMatchingProfile(
+  content: SurveyContent,
+  target: ProfileLocation,
+): WallProfile | undefined {
   return minBy(
     content.wallProfiles.filter((profile) => isSameProfileLocation(profile, target)),
     (profile) => Math.abs((profile.distanceAlongWallM ?? 0) - (target.distanceAlongWallM ?? 0)),

@@ -7,6 +7,7 @@ import {
   getSurveyUsage,
   getVersionedRecord,
   isIndexRecord,
+  parseChange,
   type PullCursors,
   type PullPage,
   RECENT_PROJECT_COUNT,
@@ -72,7 +73,7 @@ export function pushChanges(
     results: company.results,
     usages: records.map(({ record }) => getSurveyUsage(record)),
   };
-  const { results, writes } = resolvePush(changes, snapshot, {
+  const { results, writes } = resolvePush(changes.map(parseChange), snapshot, {
     companyId: company.data.company.id,
     memberId,
     nowMs: Date.now(),

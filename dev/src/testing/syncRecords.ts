@@ -7,6 +7,7 @@ import {
   getPositionNodeId,
   getReadingId,
   type PhotoPin,
+  type PlanItem,
   type Project,
   type ProjectDetails,
   type Reading,
@@ -52,6 +53,16 @@ export function buildReading(survey: Survey, nodeIndex: number, valueMm: number)
     x,
     y,
     valueMm,
+  };
+}
+
+export function buildCrack(survey: Survey, id: string, label: string): PlanItem {
+  return {
+    ...createSurveyRecordBase(survey, id),
+    recordType: 'planItem',
+    kind: 'crack',
+    points: [{ x: 1, y: 1 }],
+    label,
   };
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Media, ProjectContent, SignInRequest, Survey } from '@levelmark/core';
+import type { Media, ProjectContent, SignInRequest, Survey, SyncedRecord } from '@levelmark/core';
 import type { ApiConnection } from '@levelmark/mobile/services/api/httpClient';
 import type { MemberSession } from '@levelmark/mobile/services/session/memberSession';
 import {
@@ -27,6 +27,8 @@ export interface TestDevice {
   savePhoto: (survey: Survey, bytes: Uint8Array) => Promise<Media>;
   /** Syncs records and files, and rejects on the first failure. */
   syncAll: () => Promise<void>;
+  /** Saves `records` and syncs. */
+  pushRecords: (records: readonly SyncedRecord[]) => Promise<void>;
   openProject: (projectId: string) => Promise<ProjectContent | undefined>;
   relaunchApp: () => Promise<void>;
 }
@@ -80,6 +82,10 @@ export async function createTestDevice({
       await engine.uploadFiles();
       await engine.downloadFiles();
       await replica.flushWrites();
+    },
+    async pushRecords(records) {
+      await device.saveRecords(records);
+      await device.syncAll();
     },
     openProject(projectId) {
       const { store, withContent } = device.getSession().replica;

@@ -12,6 +12,11 @@ export const VERSIONED_RECORD_COLUMNS = {
   version: records.version,
 };
 
+export const SERVER_RECORD_COLUMNS = {
+  ...VERSIONED_RECORD_COLUMNS,
+  editVersion: records.editVersion,
+};
+
 export function isInProject(companyId: string, projectId: string): SQL | undefined {
   return and(eq(records.companyId, companyId), eq(records.projectId, projectId));
 }
@@ -22,7 +27,7 @@ export function findRecords(
   ids: string[],
 ): Promise<ServerRecord[]> {
   return executor
-    .select({ ...VERSIONED_RECORD_COLUMNS, editVersion: records.editVersion })
+    .select(SERVER_RECORD_COLUMNS)
     .from(records)
     .where(and(eq(records.companyId, companyId), inArray(records.id, ids)));
 }

@@ -2,6 +2,7 @@ import {
   findEditRejection,
   hasEqualContent,
   isIndexRecord,
+  keepItemNumber,
   keepUnknownFields,
   type SyncedRecord,
 } from '@levelmark/core';
@@ -51,7 +52,7 @@ function prepareEdits(
   return edit.flatMap((record): LocalEdit[] => {
     const entry = findEntry(state.records, record);
     if (!entry) return [{ record: { ...record, updatedAt: serverNowMs } }];
-    const merged = keepUnknownFields(record, entry.record);
+    const merged = keepItemNumber(keepUnknownFields(record, entry.record), entry.record);
     if (!isRestore && hasEqualContent(merged, entry.record)) return [];
     const updatedAt = Math.max(serverNowMs, entry.record.updatedAt + 1);
     return [

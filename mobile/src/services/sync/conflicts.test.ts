@@ -12,11 +12,6 @@ beforeEach(async () => {
   ({ phone, tablet, project, survey } = await createSyncScenario());
 });
 
-async function pushRecords(device, records) {
-  await device.saveRecords(records);
-  await device.syncAll();
-}
-
 async function pullSurveyToTablet() {
   await phone.syncAll();
   await tablet.syncAll();
@@ -26,15 +21,15 @@ async function pullSurveyToTablet() {
 const listPhoneConflicts = () => selectConflicts(phone.getState(), project.id);
 
 describe('a survey that another device deleted', () => {
-  beforeEach(() => pushRecords(tablet, [createTombstone(survey)]));
+  beforeEach(() => tablet.pushRecords([createTombstone(survey)]));
 
   test('flags the project on a device that measured it meanwhile', async () => {
-    await pushRecords(phone, [buildReading(survey, 0, 7)]);
+    await phone.pushRecords([buildReading(survey, 0, 7)]);
     expect(phone.getSyncState(project.id)).toBe('conflict');
   });
 
   test('returns with those readings when its copy is restored', async () => {
-    await pushRecords(phone, [buildReading(survey, 0, 7)]);
+    await phone.pushRecords([buildReading(survey, 0, 7)]);
     restoreConflictCopy(phone.getSession(), listPhoneConflicts()[0]);
     expect((await pullSurveyToTablet()).readings).toMatchObject([{ valueMm: 7 }]);
   });
@@ -46,14 +41,14 @@ describe('a survey that another device deleted', () => {
 });
 
 test('flags nothing on the device that measured and then deleted a survey', async () => {
-  await pushRecords(phone, [buildReading(survey, 0, 7), createTombstone(survey)]);
+  await phone.pushRecords([buildReading(survey, 0, 7), createTombstone(survey)]);
   expect(phone.getSyncState(project.id)).toBe('synced');
 });
 
 describe('a pin to which two devices added a photo', () => {
   beforeEach(async () => {
-    await pushRecords(tablet, [buildPhotoPin(survey, 'pin', ['tabletPhoto'])]);
-    await pushRecords(phone, [buildPhotoPin(survey, 'pin', ['phonePhoto'])]);
+    await tablet.pushRecords([buildPhotoPin(survey, 'pin', ['tabletPhoto'])]);
+    await phone.pushRecords([buildPhotoPin(survey, 'pin', ['phonePhoto'])]);
   });
 
   test.each([

@@ -1,11 +1,10 @@
 import {
   buildWallProfileHistory,
   createWallProfile,
-  isSameProfileLocation,
+  findMatchingProfile,
   listEarlierSurveys,
   listWallProfileHistories,
   type ProfileLocation,
-  type WallProfile,
 } from '@levelmark/core';
 import { type ReactElement, useState } from 'react';
 
@@ -22,19 +21,17 @@ export function WallsMode(): ReactElement {
   );
   const [isEntering, setIsEntering] = useState(false);
 
-  const findProfile = (target: ProfileLocation): WallProfile | undefined =>
-    content.wallProfiles.find((profile) => isSameProfileLocation(profile, target));
-
   const selectLocation = (nextLocation: ProfileLocation): void => {
     setLocation(nextLocation);
-    setIsEntering(!findProfile(nextLocation));
+    setIsEntering(!findMatchingProfile(content, nextLocation));
   };
 
   if (!location)
     return <WallPickerView earlierSurveys={earlierSurveys} onSelect={selectLocation} />;
 
   // A profile is saved with its first station, so that choosing a wall leaves no empty record.
-  const profile = findProfile(location) ?? createWallProfile(content.survey, location);
+  const profile =
+    findMatchingProfile(content, location) ?? createWallProfile(content.survey, location);
   const history = buildWallProfileHistory(profile, content, earlierSurveys);
   if (isEntering) return <StationEntryView history={history} onDone={() => setIsEntering(false)} />;
   return (
