@@ -1,4 +1,5 @@
 import { getBounds, getBoundsCenter, getExtent } from '../geometry/bounds';
+import type { Media } from '../records/media';
 import type { Plan } from '../records/plan';
 import type { Underlay } from '../records/underlay';
 
@@ -8,6 +9,11 @@ const DEFAULT_LONG_SIDE_M = 20;
 const IMAGE_TO_OUTLINE_RATIO = 1.3;
 
 export type UnderlayImage = Pick<Underlay, 'mediaId' | 'widthPx' | 'heightPx'>;
+
+export function getUnderlayImage({ id: mediaId, widthPx, heightPx }: Media): UnderlayImage {
+  if (!widthPx || !heightPx) throw new Error(`Media ${mediaId} must have widthPx and heightPx`);
+  return { mediaId, widthPx, heightPx };
+}
 
 /** Returns the fields of `plan` that describe an outline drawn from now on. */
 export function getNewOutlineFields({

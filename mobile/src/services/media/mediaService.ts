@@ -29,6 +29,8 @@ const JPEG_OPTIONS: Record<ImageKind, JpegOptions> = {
 export interface MediaService {
   importImage: (projectId: string, kind: ImageKind, sourceUri: string) => Promise<Media>;
   importReport: (projectId: string, pdfUri: string) => Promise<Media>;
+  /** Deletes an imported file whose record was not saved. */
+  discardFile: (media: Media) => Promise<void>;
   /** Downloads the file unless the device has it. */
   getUri: (media: Media) => Promise<string>;
   getLogoUri: () => Promise<string | undefined>;
@@ -91,6 +93,7 @@ export function createMediaService(
     },
     importReport: (projectId, pdfUri) =>
       importMedia(context, pdfUri, { projectId, kind: 'report', contentType: 'application/pdf' }),
+    discardFile: (media) => context.adapters.fileSystem.deleteFile(getLocalPath(context, media)),
     getUri: (media) => getMediaUri(context, media),
     getLogoUri: () => getLogoUri(context),
     async uploadNow(media) {

@@ -1,4 +1,12 @@
-import { addPinPhotos, type PhotoPin } from '@levelmark/core';
+import {
+  addPinPhotos,
+  attachUnderlay,
+  getUnderlayImage,
+  type Media,
+  type PhotoPin,
+  type Plan,
+  type SurveyContent,
+} from '@levelmark/core';
 import { z } from 'zod';
 
 import type { ImagePicker } from '../adapters/pickers';
@@ -6,23 +14,23 @@ import type { KeyValueStore } from '../adapters/storage';
 import type { MemberSession } from '../session/memberSession';
 import { createContentSelector } from '../store/contentSelectors';
 
-/** Android can end the app while a picker is open. This key names the pin that its result is for. */
+/** Android can end the app while a picker is open. This key names what its result is for. */
 const PICKER_TARGET_KEY = 'pickerTarget';
 
-const pickerTargetSchema = z.object({
-  id: z.string(),
-  projectId: z.string(),
-  surveyId: z.string(),
-});
-type PickerTarget = z.infer<typeof pickerTargetSchema>;
+const surveyTargetSchema = z.object({ projectId: z.string(), surveyId: z.string() });
+const pickerTargetSchema = z.discriminatedUnion('mediaKind', [
+  surveyTargetSchema.extend({ mediaKind: z.literal('photo'), pinId: z.string() }),
+  surveyTargetSchema.extend({ mediaKind: z.literal('underlay') }),
+]);
+export type PickerTarget = z.infer<typeof pickerTargetSchema>;
 
-/** Stores the pin as the target for as long as the picker is open. */
-export async function pickPinPhotos(
+/** Stores `target` for as long as the picker is open. */
+export async function pickRecoverablePhotos(
   keyValueStore: KeyValueStore,
-  { id, projectId, surveyId }: PhotoPin,
+  target: PickerTarget,
   openPicker: () => Promise<string[]>,
 ): Promise<string[]> {
-  await keyValueStore.setItem(PICKER_TARGET_KEY, JSON.stringify({ id, projectId, surveyId }));
+  await keyValueStore.setItem(PICKER_TARGET_KEY, JSON.stringify(target));
   try {
     return await openPicker();
   } finally {
@@ -30,24 +38,43 @@ export async function pickPinPhotos(
   }
 }
 
-async function savePinPhoto(
+export function pickPinPhotos(
+  keyValueStore: KeyValueStore,
+  { id: pinId, projectId, surveyId }: PhotoPin,
+  openPicker: () => Promise<string[]>,
+): Promise<string[]> {
+  const target: PickerTarget = { mediaKind: 'photo', projectId, surveyId, pinId };
+  return pickRecoverablePhotos(keyValueStore, target, openPicker);
+}
+
+function attachMedia(
+  { plan, photoPins }: SurveyContent,
+  target: PickerTarget,
+  media: Media,
+): Plan | PhotoPin {
+  if (target.mediaKind === 'underlay') return attachUnderlay(plan, getUnderlayImage(media));
+  const pin = photoPins.find(({ id }) => id === target.pinId);
+  if (!pin) throw new Error(`Photo pin ${target.pinId} is not on the device`);
+  return addPinPhotos(pin, [media.id]);
+}
+
+async function savePhoto(
   { replica, mediaService, saveRecords }: MemberSession,
   target: PickerTarget,
   uri: string,
 ): Promise<void> {
-  const media = await mediaService.importImage(target.projectId, 'photo', uri);
-  await replica.withContent([target.projectId], () => {
-    const content = createContentSelector(target.projectId)(replica.store.getState());
-    const pin = content?.surveys
-      .flatMap(({ photoPins }) => photoPins)
-      .find(({ id }) => id === target.id);
-    if (!pin) throw new Error(`Photo pin ${target.id} is not on the device`);
-    saveRecords([media, addPinPhotos(pin, [media.id])]);
+  const { projectId, surveyId, mediaKind } = target;
+  const media = await mediaService.importImage(projectId, mediaKind, uri);
+  await replica.withContent([projectId], () => {
+    const projectContent = createContentSelector(projectId)(replica.store.getState());
+    const content = projectContent?.surveys.find(({ survey }) => survey.id === surveyId);
+    if (!content) throw new Error(`Survey ${surveyId} is not on the device`);
+    saveRecords([media, attachMedia(content, target, media)]);
   });
 }
 
-/** Saves the photos of a picker that outlived the app. Resolves to their pin, if there were any. */
-export async function recoverPinPhotos(
+/** Saves the photos of a picker that outlived the app. Resolves to their target, if there were any. */
+export async function recoverPhotos(
   session: MemberSession,
   imagePicker: ImagePicker,
 ): Promise<PickerTarget | undefined> {
@@ -55,8 +82,9 @@ export async function recoverPinPhotos(
   const json = await keyValueStore.getItem(PICKER_TARGET_KEY);
   if (json === null) return undefined;
   await keyValueStore.removeItem(PICKER_TARGET_KEY);
-  const target = pickerTargetSchema.parse(JSON.parse(json));
   const uris = await imagePicker.recoverPhotos();
-  for (const uri of uris) await savePinPhoto(session, target, uri);
-  return uris.length > 0 ? target : undefined;
+  if (uris.length === 0) return undefined;
+  const target = pickerTargetSchema.parse(JSON.parse(json));
+  for (const uri of uris) await savePhoto(session, target, uri);
+  return target;
 }

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '../../../services/adapters/AdaptersContext';
 import { useMemberSession } from '../../../services/hooks';
-import { recoverPinPhotos } from '../../../services/media/photoRecovery';
+import { type PickerTarget, recoverPhotos } from '../../../services/media/photoRecovery';
 import { reportError } from '../../../services/reportError';
 import { showErrorToast, showToast } from '../../common/toast';
 import { useShowOnPlan } from './useShowOnPlan';
@@ -11,14 +12,26 @@ import { useShowOnPlan } from './useShowOnPlan';
 export function usePhotoRecovery(): void {
   const { imagePicker, crashReporter } = useAdapters();
   const session = useMemberSession();
-  const showOnPlan = useEffectEvent(useShowOnPlan());
+  const navigation = useNavigation();
+  const showOnPlan = useShowOnPlan();
+
+  const showTarget = useEffectEvent((target: PickerTarget) => {
+    const { projectId, surveyId } = target;
+    if (target.mediaKind === 'photo') {
+      showToast('Photo added to its pin');
+      showOnPlan({ id: target.pinId, projectId, surveyId });
+      return;
+    }
+    showToast('Photo added as the underlay');
+    // The underlay's screen goes back to the plan when the scale is set.
+    navigation.navigate('Survey', { projectId, surveyId });
+    navigation.navigate('Underlay', { projectId, surveyId });
+  });
 
   useEffect(() => {
-    recoverPinPhotos(session, imagePicker)
-      .then((pin) => {
-        if (!pin) return;
-        showToast('Photo added to its pin');
-        showOnPlan(pin);
+    recoverPhotos(session, imagePicker)
+      .then((target) => {
+        if (target) showTarget(target);
       })
       .catch((error: unknown) => {
         reportError(crashReporter, 'recoverPhotos', error);

@@ -1,11 +1,14 @@
 import { LIMITS, type Media, type PageImage } from '@levelmark/core';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import type { ScreenProps } from '../../../navigation/types';
 import { useAdapters } from '../../../services/adapters/AdaptersContext';
 import type { PickedDocument } from '../../../services/adapters/pickers';
 import { renderPdfPages } from '../../../services/api/endpoints';
 import { useMediaService, useServices, useSyncStatus } from '../../../services/hooks';
+import { pickRecoverablePhotos } from '../../../services/media/photoRecovery';
 import { reportError } from '../../../services/reportError';
 import { describePdfError, IMPORT_FAILURES, type ImportFailure } from './importFailures';
 
@@ -35,15 +38,29 @@ export function useUnderlayImport(
   projectId: string,
   onImport: (media: Media) => void,
 ): UnderlayImport {
-  const { cameraPermission, crashReporter, documentPicker, fileSystem, imagePicker } =
-    useAdapters();
+  const {
+    cameraPermission,
+    crashReporter,
+    documentPicker,
+    fileSystem,
+    imagePicker,
+    keyValueStore,
+  } = useAdapters();
+  const { surveyId } = useRoute<ScreenProps<'Underlay'>['route']>().params;
   const { httpClient } = useServices();
   const mediaService = useMediaService();
   const { isOnline } = useSyncStatus();
   const [state, setState] = useState(IDLE_STATE);
   const controllerRef = useRef<AbortController>(null);
   const handleImport = useLatestCallback(onImport);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const isLoading = state.status === 'loading';
+
+  // Leaving the screen cancels only a step that is loading. An unmount while a picker is open
+  // means that Android recreated the activity, and the picker's result must still be saved.
+  useEffect(() => {
+    const controller = controllerRef.current;
+    return isLoading ? () => controller?.abort() : undefined;
+  }, [isLoading]);
 
   const importImage = async (
     uri: string | undefined,
@@ -52,8 +69,18 @@ export function useUnderlayImport(
     if (uri === undefined) return IDLE_STATE;
     setState({ status: 'loading', message: 'Preparing the image' });
     const media = await mediaService.importImage(projectId, 'underlay', uri);
-    if (!signal.aborted) handleImport(media);
+    if (signal.aborted) await mediaService.discardFile(media);
+    else handleImport(media);
     return IDLE_STATE;
+  };
+
+  const importPhoto = async (
+    openPicker: () => Promise<string[]>,
+    signal: AbortSignal,
+  ): Promise<ImportState> => {
+    const target = { mediaKind: 'underlay', projectId, surveyId } as const;
+    const [uri] = await pickRecoverablePhotos(keyValueStore, target, openPicker);
+    return importImage(uri, signal);
   };
 
   const importPdf = async (
@@ -78,13 +105,9 @@ export function useUnderlayImport(
     camera: async (signal) => {
       if (!(await cameraPermission.requestAccess()))
         return createFailedState(IMPORT_FAILURES.cameraDenied);
-      const [uri] = await imagePicker.takePhoto();
-      return importImage(uri, signal);
+      return importPhoto(() => imagePicker.takePhoto(), signal);
     },
-    library: async (signal) => {
-      const [uri] = await imagePicker.pickPhotos(1);
-      return importImage(uri, signal);
-    },
+    library: (signal) => importPhoto(() => imagePicker.pickPhotos(1), signal),
     pdf: async (signal) => {
       if (!isOnline) return createFailedState(IMPORT_FAILURES.offline);
       const document = await documentPicker.pickPdf();
