@@ -4,9 +4,13 @@ import {
   REPORT_OUTDATED_MESSAGE,
   type SyncedRecord,
 } from '@levelmark/core';
-import { createMemoryAdapters } from '@levelmark/dev/fakes/createMemoryAdapters';
+import {
+  createMemoryAdapters,
+  type MemoryAdapters,
+} from '@levelmark/dev/fakes/createMemoryAdapters';
 import { buildSampleHouse } from '@levelmark/dev/seed/sampleHouse';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { pressButton, renderSignedInApp } from '../../../../jest/renderApp';
 
@@ -98,4 +102,92 @@ it('asks before it discards a typed message', async () => {
   await pressButton('Done');
   await pressButton('Back');
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+describe('Cancel', () => {
+  // Longer than the generator waits before it prints.
+  const SETTLE_DURATION_MS = 200;
+
+  function listStoredPdfUris({ fileSystem }: MemoryAdapters): string[] {
+    return [...fileSystem.filesByUri.keys()].filter((uri) => /documents.*\.pdf$/.test(uri));
+  }
+
+  /** Cancels while the printer is working. The returned functions end its job. */
+  async function cancelPrinting() {
+    const { adapters } = await openReportPage();
+    const pdfUri = await adapters.fileSystem.writeTemporaryFile('print.pdf', '%PDF-1.7');
+    const printing = Promise.withResolvers<string>();
+    const printToPdf = jest.spyOn(adapters.printer, 'printToPdf');
+    printToPdf.mockReturnValueOnce(printing.promise);
+    await pressButton('Generate PDF');
+    await waitFor(() => expect(printToPdf).toHaveBeenCalled());
+    await pressButton('Cancel');
+    return {
+      adapters,
+      finishPrinting: () => act(async () => printing.resolve(pdfUri)),
+      failPrinting: () => act(async () => printing.reject(new Error('The disk is full'))),
+    };
+  }
+
+  it('offers Generate PDF without waiting for the printer', async () => {
+    await cancelPrinting();
+    expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeEnabled();
+  });
+
+  it('saves no report', async () => {
+    const { finishPrinting } = await cancelPrinting();
+    await finishPrinting();
+    expect(screen.queryByText('Generated reports')).toBeNull();
+  });
+
+  it('leaves no PDF on the device', async () => {
+    const { adapters, finishPrinting } = await cancelPrinting();
+    await finishPrinting();
+    expect(listStoredPdfUris(adapters)).toEqual([]);
+  });
+
+  it('hides a later failure of the printer', async () => {
+    const { failPrinting } = await cancelPrinting();
+    await failPrinting();
+    expect(screen.queryByText('Couldn’t make the PDF')).toBeNull();
+  });
+
+  it('keeps only the PDF that is generated next', async () => {
+    const { adapters, finishPrinting } = await cancelPrinting();
+    await generateReport();
+    await finishPrinting();
+    expect(listStoredPdfUris(adapters)).toHaveLength(1);
+  });
+
+  /** Cancels while the first of several photos is being resized, and lets that photo finish. */
+  async function cancelFirstPhoto() {
+    const { adapters } = await openReportPage([
+      ...PLAN_RECORDS,
+      ...earlier.photoPins,
+      ...content.media,
+    ]);
+    const uri = await adapters.fileSystem.writeTemporaryFile('photo.jpg', Uint8Array.of(1));
+    const image = { uri, widthPx: 800, heightPx: 600 };
+    const encoding = Promise.withResolvers<typeof image>();
+    jest.spyOn(adapters.fileSystem, 'findUri').mockResolvedValue(uri);
+    const encodeJpeg = jest.spyOn(adapters.imageProcessor, 'encodeJpeg');
+    encodeJpeg.mockReturnValueOnce(encoding.promise);
+    const printToPdf = jest.spyOn(adapters.printer, 'printToPdf');
+    await pressButton('Generate PDF');
+    await screen.findByText('Adding photo 1 of 2');
+    await pressButton('Cancel');
+    encoding.resolve(image);
+    await act(() => delay(SETTLE_DURATION_MS));
+    return { encodeJpeg, printToPdf };
+  }
+
+  it('resizes no further photo', async () => {
+    const { encodeJpeg } = await cancelFirstPhoto();
+    expect(encodeJpeg).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not start the printer', async () => {
+    const { printToPdf } = await cancelFirstPhoto();
+    expect(printToPdf).not.toHaveBeenCalled();
+  });
 });

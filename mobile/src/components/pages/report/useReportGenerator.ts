@@ -51,9 +51,10 @@ export function useReportGenerator(
         choices,
         ...images,
       });
-      if (signal.aborted) return;
-      if (saveRecords([media, report])) onGenerated(report);
-      setState({ status: 'idle' });
+      // The printer cannot be interrupted, so a cancelled job still produces a file.
+      if (!signal.aborted && saveRecords([media, report])) onGenerated(report);
+      else await mediaService.discardFile(media);
+      if (!signal.aborted) setState({ status: 'idle' });
     } catch (error) {
       reportError(adapters.crashReporter, 'printReport', error);
       if (!signal.aborted) setState({ status: 'failed', message: getErrorMessage(error) });
