@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 
 import { registerAccessControl } from './auth/access';
 import { registerPasswordRoutes } from './auth/passwordRoutes';
@@ -52,7 +51,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<App
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(cookie);
   await app.register(multipart);
-  await app.register(rateLimit, { global: false });
   await registerOpenApi(app, dependencies);
   await registerWebSite(app, dependencies);
 

@@ -1,7 +1,7 @@
 import { startPartialUpload } from '@levelmark/dev/testing/partialUpload';
 import { test } from '@levelmark/dev/testing/processTest';
 import { createTestCompany } from '@levelmark/dev/testing/testCompany';
-import { createApiClient } from '@levelmark/dev/testing/apiClient';
+import { createApiClient, sendRequest } from '@levelmark/dev/testing/apiClient';
 import { saveTestReport } from '@levelmark/dev/testing/testRecords';
 import { expect, vi } from 'vitest';
 
@@ -17,6 +17,14 @@ async function isHealthy({ url }) {
 test('two instances start at once on an empty database', async ({ startInstance }) => {
   const instances = await Promise.all([startInstance(), startInstance()]);
   expect(await Promise.all(instances.map(isHealthy))).toEqual([true, true]);
+});
+
+test('two instances share the sign-in limit', async ({ startInstance }) => {
+  const [first, second] = await Promise.all([startInstance(), startInstance()]);
+  const credentials = { email: 'unknown@example.com', password: 'incorrect' };
+  const postSignIn = ({ url }) => sendRequest('POST', `${url}/auth/sign-in`, credentials);
+  for (let count = 0; count < 10; count += 1) await postSignIn(first);
+  expect((await postSignIn(second)).status).toBe(429);
 });
 
 test('SIGTERM finishes a running upload, then exits', async ({

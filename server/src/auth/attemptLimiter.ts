@@ -1,54 +1,57 @@
-import { normalizeIP } from '@fastify/rate-limit';
-import { ApiError, typedEmailSchema } from '@levelmark/core';
+import { ApiError } from '@levelmark/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import ipaddr from 'ipaddr.js';
 
-import type { App } from '../http/app';
+import type { ServerDependencies } from '../dependencies';
+import { decrementAttemptCounter, incrementAttemptCounter } from './attemptCounters';
 
 const WINDOW_MINUTES = 15;
-const MAX_ATTEMPTS_PER_ACCOUNT = 10;
+const MAX_ATTEMPTS_PER_EMAIL = 10;
 const MAX_ATTEMPTS_PER_ADDRESS = 100;
 
-const emailBodySchema = z.object({ email: typedEmailSchema });
-
-interface AttemptLimiter {
-  /** Throws `rate_limited` past the limit. */
-  countAttempt(request: FastifyRequest): Promise<void>;
-  /** Uncounts a successful attempt. */
-  refundAttempt(request: FastifyRequest): Promise<void>;
+export interface Attempt {
+  /** Each action has its own limits. */
+  action: 'sign-in' | 'forgot-password' | 'new-password';
+  ipAddress: string;
+  email: string;
 }
 
-export function getRequestEmail(request: FastifyRequest): string {
-  return emailBodySchema.parse(request.body).email;
+/** One IPv6 subscriber can use every address of a /64 network. */
+function getNetworkAddress(ipAddress: string): string {
+  if (!ipaddr.IPv6.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.IPv6.parse(ipAddress);
+  return address.isIPv4MappedAddress()
+    ? address.toIPv4Address().toString()
+    : ipaddr.IPv6.networkAddressFromCIDR(`${ipAddress}/64`).toString();
 }
 
 /** Both limits are per IP address, so that a stranger cannot lock a member out. */
-export function createAttemptLimiter(
-  app: App,
-  getAccountKey: (request: FastifyRequest) => string,
-): AttemptLimiter {
-  const timeWindow = WINDOW_MINUTES * millisecondsInMinute;
-  const limiters = [
-    app.createRateLimit({ timeWindow, max: MAX_ATTEMPTS_PER_ADDRESS }),
-    app.createRateLimit({
-      timeWindow,
-      max: MAX_ATTEMPTS_PER_ACCOUNT,
-      keyGenerator: (request) => `${normalizeIP(request.ip)}/${getAccountKey(request)}`,
-    }),
+function listLimits({ action, ipAddress, email }: Attempt): { key: string; maxCount: number }[] {
+  const addressKey = `${action} ${getNetworkAddress(ipAddress)}`;
+  return [
+    { key: addressKey, maxCount: MAX_ATTEMPTS_PER_ADDRESS },
+    { key: `${addressKey} ${email}`, maxCount: MAX_ATTEMPTS_PER_EMAIL },
   ];
-  return {
-    async countAttempt(request) {
-      for (const applyLimit of limiters) {
-        const limit = await applyLimit(request);
-        if (!limit.isAllowed && limit.isExceeded) {
-          const message = `Too many attempts. Try again in ${WINDOW_MINUTES} minutes.`;
-          throw new ApiError('rate_limited', message);
-        }
-      }
-    },
-    async refundAttempt(request) {
-      for (const applyLimit of limiters) await applyLimit(request, { refund: true });
-    },
-  };
+}
+
+/** Throws `rate_limited` past a limit. Call it before the work, so that concurrent attempts count. */
+export async function countAttempt(
+  { database, getNowMs }: ServerDependencies,
+  attempt: Attempt,
+): Promise<void> {
+  const window = { nowMs: getNowMs(), windowMs: WINDOW_MINUTES * millisecondsInMinute };
+  for (const { key, maxCount } of listLimits(attempt)) {
+    if ((await incrementAttemptCounter(database, key, window)) > maxCount) {
+      const message = `Too many attempts. Try again in ${WINDOW_MINUTES} minutes.`;
+      throw new ApiError('rate_limited', message);
+    }
+  }
+}
+
+/** Uncounts a successful attempt. */
+export async function refundAttempt(
+  { database }: ServerDependencies,
+  attempt: Attempt,
+): Promise<void> {
+  for (const { key } of listLimits(attempt)) await decrementAttemptCounter(database, key);
 }

@@ -9,12 +9,14 @@ import {
 } from '@levelmark/core';
 
 import { loadCompany } from '../company/companyData';
-import { findMemberByEmail } from '../company/members';
+import { listMembersByEmail } from '../company/members';
 import { runTransaction } from '../database/connection';
 import type { ServerDependencies } from '../dependencies';
 import { type App, NO_CONTENT_RESPONSE } from '../http/app';
 import { getSession } from './access';
-import { createAttemptLimiter, getRequestEmail } from './attemptLimiter';
+import { countAttempt } from './attemptLimiter';
+import { assertPasswordUnused } from './credentials';
+import { withMinimumDuration } from './minimumDuration';
 import { requirePasswordLink } from './passwordLinks';
 import { preparePasswordMail, trySendMail } from './passwordMail';
 import { hashPassword, replacePassword, verifyPassword } from './passwords';
@@ -23,15 +25,22 @@ import { startCookieSession } from './sessionResponse';
 
 export function registerPasswordRoutes(app: App, dependencies: ServerDependencies): void {
   const { database, mailer, publicUrl, getNowMs } = dependencies;
-  const resetLimiter = createAttemptLimiter(app, getRequestEmail);
-  const changeLimiter = createAttemptLimiter(app, (request) => getSession(request).member.id);
+
+  async function mailResetLinks(email: string): Promise<void> {
+    const members = await listMembersByEmail(database, email);
+    for (const member of members.filter(({ active }) => active)) {
+      const { message } = await preparePasswordMail(dependencies, member);
+      // Not awaited: the mail server's delay would reveal that the account exists.
+      void trySendMail(dependencies, message);
+    }
+  }
 
   app.post(
     '/auth/forgot-password',
     {
       config: { access: 'public' },
       schema: {
-        summary: 'Mail a reset link if the account exists',
+        summary: 'Mail a reset link for each account of the email address',
         body: forgotPasswordRequestSchema,
         response: NO_CONTENT_RESPONSE,
       },
@@ -41,13 +50,9 @@ export function registerPasswordRoutes(app: App, dependencies: ServerDependencie
         const message = 'This server does not send email. Ask your admin for a reset link.';
         throw new ApiError('service_unavailable', message);
       }
-      await resetLimiter.countAttempt(request);
-      const member = await findMemberByEmail(database, request.body.email);
-      if (member?.active) {
-        const { message } = await preparePasswordMail(dependencies, member);
-        // Not awaited: the mail server's delay would reveal that the account exists.
-        void trySendMail(dependencies, message);
-      }
+      const { email } = request.body;
+      await countAttempt(dependencies, { action: 'forgot-password', ipAddress: request.ip, email });
+      await withMinimumDuration(() => mailResetLinks(email));
       return reply.status(204).send();
     },
   );
@@ -82,10 +87,15 @@ export function registerPasswordRoutes(app: App, dependencies: ServerDependencie
     async (request, reply) => {
       rejectCrossOriginWrite(request, publicUrl);
       const { token, password } = request.body;
-      const member = await runTransaction(database, async (transaction) => {
-        const link = await requirePasswordLink(transaction, token, getNowMs());
-        await replacePassword(transaction, link.member.id, await hashPassword(password));
-        return link.member;
+      const { member } = await requirePasswordLink(database, token, getNowMs());
+      const { email } = member;
+      await countAttempt(dependencies, { action: 'new-password', ipAddress: request.ip, email });
+      await assertPasswordUnused(database, member, password);
+      const passwordHash = await hashPassword(password);
+      await runTransaction(database, async (transaction) => {
+        // A concurrent request may have used the link since the check above.
+        await requirePasswordLink(transaction, token, getNowMs());
+        await replacePassword(transaction, member.id, passwordHash);
       });
       return startCookieSession(dependencies, reply, member);
     },
@@ -103,10 +113,12 @@ export function registerPasswordRoutes(app: App, dependencies: ServerDependencie
     },
     async (request, reply) => {
       const { member, tokenHash } = getSession(request);
-      await changeLimiter.countAttempt(request);
+      const { email } = member;
+      await countAttempt(dependencies, { action: 'new-password', ipAddress: request.ip, email });
       if (!(await verifyPassword(request.body.currentPassword, member.passwordHash))) {
         throw new ApiError('invalid_request', 'That is not your current password.');
       }
+      await assertPasswordUnused(database, member, request.body.newPassword);
       const passwordHash = await hashPassword(request.body.newPassword);
       await runTransaction(database, (transaction) =>
         replacePassword(transaction, member.id, passwordHash, tokenHash),

@@ -14,7 +14,7 @@ export function hashPassword(password: string): Promise<string> {
 /** Takes the same time without a `passwordHash`, so that timing reveals no account. */
 export async function verifyPassword(
   password: string,
-  passwordHash: string | null | undefined,
+  passwordHash: string | null,
 ): Promise<boolean> {
   if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
   await hashPassword(password);

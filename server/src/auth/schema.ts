@@ -1,5 +1,5 @@
 import type { PasswordLinkPurpose } from '@levelmark/core';
-import { bigint, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { members } from '../company/schema';
 import { AS_NUMBER } from '../database/columns';
@@ -28,3 +28,11 @@ export const passwordLinks = pgTable(
   },
   (table) => [index('password_links_by_member').on(table.memberId)],
 );
+
+/** The rate limits' counters, which all instances share. */
+export const attemptCounters = pgTable('attempt_counters', {
+  /** Hashed because a key holds an IP address and whatever was typed as an email address. */
+  keyHash: text().primaryKey(),
+  attemptCount: integer().notNull(),
+  expiresAt: bigint(AS_NUMBER).notNull(),
+});

@@ -4,7 +4,7 @@ import { TEST_PASSWORD } from '@levelmark/dev/testing/testCompany';
 import { describe, expect } from 'vitest';
 
 import { buildServer } from '../buildServer';
-import { findMemberByEmail } from '../company/members';
+import { listMembersByEmail } from '../company/members';
 import { sessions } from './schema';
 
 const getCredentials = (client) => ({ email: client.member.email, password: TEST_PASSWORD });
@@ -47,7 +47,7 @@ describe('sign-in', () => {
   });
 
   test('stores passwords with Argon2id', async ({ server, field }) => {
-    const member = await findMemberByEmail(server.database, field.member.email);
+    const [member] = await listMembersByEmail(server.database, field.member.email);
     expect(member.passwordHash).toMatch(/^\$argon2id\$/);
   });
 });

@@ -1,43 +1,15 @@
-import {
-  ACCESS_REMOVED_MESSAGE,
-  ApiError,
-  sessionResponseSchema,
-  SIGN_IN_REFUSED_MESSAGE,
-  type SignInRequest,
-  signInRequestSchema,
-  signInResponseSchema,
-} from '@levelmark/core';
-import type { FastifyRequest } from 'fastify';
+import { sessionResponseSchema, signInRequestSchema, signInResponseSchema } from '@levelmark/core';
 
-import { findMemberByEmail } from '../company/members';
-import type { MemberRow } from '../company/schema';
 import type { ServerDependencies } from '../dependencies';
 import { type App, NO_CONTENT_RESPONSE } from '../http/app';
 import { getSession } from './access';
-import { createAttemptLimiter, getRequestEmail } from './attemptLimiter';
-import { verifyPassword } from './passwords';
+import { verifyCredentials } from './credentials';
 import { clearSessionCookie, readSessionToken, rejectCrossOriginWrite } from './sessionCookie';
 import { loadSessionResponse, startCookieSession } from './sessionResponse';
 import { createSession, deleteSession } from './sessions';
 
 export function registerSessionRoutes(app: App, dependencies: ServerDependencies): void {
   const { database, publicUrl, getNowMs } = dependencies;
-  const signInLimiter = createAttemptLimiter(app, getRequestEmail);
-
-  async function verifyCredentials(
-    request: FastifyRequest,
-    { email, password }: SignInRequest,
-  ): Promise<MemberRow> {
-    await signInLimiter.countAttempt(request);
-    const member = await findMemberByEmail(database, email);
-    const isPasswordValid = await verifyPassword(password, member?.passwordHash);
-    if (!member || !isPasswordValid) {
-      throw new ApiError('invalid_credentials', SIGN_IN_REFUSED_MESSAGE);
-    }
-    await signInLimiter.refundAttempt(request);
-    if (!member.active) throw new ApiError('member_inactive', ACCESS_REMOVED_MESSAGE);
-    return member;
-  }
 
   app.post(
     '/auth/sign-in',
@@ -50,7 +22,7 @@ export function registerSessionRoutes(app: App, dependencies: ServerDependencies
       },
     },
     async (request) => {
-      const member = await verifyCredentials(request, request.body);
+      const member = await verifyCredentials(dependencies, request.body, request.ip);
       const token = await createSession(database, member.id, getNowMs());
       return { token, ...(await loadSessionResponse(database, member)) };
     },
@@ -68,7 +40,7 @@ export function registerSessionRoutes(app: App, dependencies: ServerDependencies
     },
     async (request, reply) => {
       rejectCrossOriginWrite(request, publicUrl);
-      const member = await verifyCredentials(request, request.body);
+      const member = await verifyCredentials(dependencies, request.body, request.ip);
       return startCookieSession(dependencies, reply, member);
     },
   );

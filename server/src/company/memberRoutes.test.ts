@@ -26,7 +26,7 @@ test('signs an invited member in with the invited role', async ({ server, admin 
   expect(session.member).toMatchObject({ companyId: admin.company.id, role: 'office' });
 });
 
-test('rejects an invitation for an email that has an account', async ({ admin, field }) => {
+test('rejects an invitation for the email of an existing member', async ({ admin, field }) => {
   expect((await inviteMember(admin, field.member.email)).code).toBe('already_exists');
 });
 

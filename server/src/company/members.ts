@@ -9,12 +9,9 @@ import type { Executor } from '../database/connection';
 import { requireFound } from '../http/errors';
 import { type MemberRow, members } from './schema';
 
-export async function findMemberByEmail(
-  executor: Executor,
-  email: string,
-): Promise<MemberRow | undefined> {
-  const [member] = await executor.select().from(members).where(eq(members.email, email));
-  return member;
+/** Searches every company, so no response may reveal the result to a member. */
+export function listMembersByEmail(executor: Executor, email: string): Promise<MemberRow[]> {
+  return executor.select().from(members).where(eq(members.email, email)).orderBy(members.companyId);
 }
 
 export async function loadMember(
@@ -37,9 +34,10 @@ export async function insertMember(
   const [member] = await transaction
     .insert(members)
     .values({ ...details, id: randomUUID(), companyId })
-    .onConflictDoNothing({ target: members.email })
+    .onConflictDoNothing({ target: [members.email, members.companyId] })
     .returning();
-  if (!member) throw new ApiError('already_exists', 'This email address already has an account.');
+  if (!member)
+    throw new ApiError('already_exists', 'Your company already has a member with this email.');
   return member;
 }
 

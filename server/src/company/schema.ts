@@ -7,6 +7,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
 } from 'drizzle-orm/pg-core';
 
 import { AS_NUMBER, bytea } from '../database/columns';
@@ -46,8 +47,8 @@ export const members = pgTable(
   {
     id: text().primaryKey(),
     ...companyIdColumn,
-    /** Lowercase, and unique across companies because sign-in names no company. */
-    email: text().notNull().unique(),
+    /** Lowercase. Unique per company only, so that an invitation reveals no other company's members. */
+    email: text().notNull(),
     name: text().notNull(),
     role: text().$type<Role>().notNull(),
     active: boolean().notNull().default(true),
@@ -55,7 +56,10 @@ export const members = pgTable(
     passwordHash: text(),
     lastSyncAt: bigint(AS_NUMBER),
   },
-  (table) => [index('members_by_company').on(table.companyId)],
+  (table) => [
+    index('members_by_company').on(table.companyId),
+    unique('members_email_per_company').on(table.email, table.companyId),
+  ],
 );
 export type MemberRow = typeof members.$inferSelect;
 

@@ -18,7 +18,7 @@ import { finishRestore } from './finishRestore';
 export const USAGE = `Usage: npm run operator -- <command>
 
   create-company --name <company> --admin-name <name> --admin-email <email>
-  password-link --email <email>
+  password-link --email <email> [--company-id <id>]
   backup --directory <path>
   restore --directory <path>
   finish-restore`;
@@ -67,8 +67,11 @@ async function runCreateCompany({ dependencies, args }: CommandContext): Promise
 }
 
 async function runPasswordLink({ dependencies, args }: CommandContext): Promise<string> {
-  const { email } = parseOptions(args, { email: typedEmailSchema });
-  return describeLink(await createPasswordLinkForEmail(dependencies, email));
+  const { email, 'company-id': companyId } = parseOptions(args, {
+    email: typedEmailSchema,
+    'company-id': z.string().optional(),
+  });
+  return describeLink(await createPasswordLinkForEmail(dependencies, email, companyId));
 }
 
 async function runBackup({ dependencies, databaseUrl, args }: CommandContext): Promise<string> {

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { deleteExpiredAttemptCounters } from '../auth/attemptCounters';
 import { deleteExpiredPasswordLinks } from '../auth/passwordLinks';
 import { deleteExpiredSessions } from '../auth/sessions';
 import type { ServerDependencies } from '../dependencies';
@@ -15,6 +16,7 @@ export async function runMaintenance(dependencies: ServerDependencies): Promise<
   await purgeExpiredProjects(dependencies);
   await deleteExpiredSessions(database, nowMs);
   await deleteExpiredPasswordLinks(database, nowMs);
+  await deleteExpiredAttemptCounters(database, nowMs);
   await deleteExpiredChangeResults(database, nowMs);
   await deleteExpiredSiteValues(database, nowMs);
   await deleteStaleTemporaryFiles(mediaDirectory, nowMs);
