@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'd3-',
   'internmap',
+  'flatbush',
+  'flatqueue',
   'kdbush',
   'polylabel',
   'tinyqueue',

@@ -1,12 +1,14 @@
 import { polygonArea, polygonContains } from 'd3-polygon';
 
 import type { Point } from '../records/fields';
+import { expandBounds, getBounds } from './bounds';
 import {
   areSegmentsIntersecting,
   getDistanceToSegment,
   isPointOnSegment,
   type Segment,
 } from './segment';
+import { indexSegmentBounds } from './segmentSearch';
 
 // A node id rounds its position to whole millimetres, which can move it just outside a wall.
 const BOUNDARY_TOLERANCE_M = 0.002;
@@ -27,7 +29,10 @@ export function listPolylineSegments<Endpoint extends Point>(
 export function listPolygonEdges<Endpoint extends Point>(
   polygon: readonly Endpoint[],
 ): Segment<Endpoint>[] {
-  return listPolylineSegments([...polygon, ...polygon.slice(0, 1)]);
+  return polygon.map((start, index) => ({
+    start,
+    end: polygon[(index + 1) % polygon.length] ?? start,
+  }));
 }
 
 export function getPolygonArea(polygon: readonly Point[]): number {
@@ -64,12 +69,15 @@ function isFoldedBack(edge: Segment, nextEdge: Segment): boolean {
 export function isSimplePolygon(polygon: readonly Point[]): boolean {
   if (polygon.length < 3) return false;
   const edges = listPolygonEdges(polygon);
-  return edges.every((edge, index) =>
-    edges.every((otherEdge, otherIndex) => {
-      if (otherIndex <= index) return true;
+  const listIndexesInBounds = indexSegmentBounds(edges);
+  return edges.every((edge, index) => {
+    const bounds = expandBounds(getBounds([edge.start, edge.end]), BOUNDARY_TOLERANCE_M);
+    return listIndexesInBounds(bounds).every((otherIndex) => {
+      const otherEdge = edges[otherIndex];
+      if (!otherEdge || otherIndex <= index) return true;
       if (otherIndex === index + 1) return !isFoldedBack(edge, otherEdge);
       if (index === 0 && otherIndex === edges.length - 1) return !isFoldedBack(otherEdge, edge);
       return !areSegmentsIntersecting(edge, otherEdge);
-    }),
-  );
+    });
+  });
 }

@@ -1,7 +1,7 @@
 import { maxBy, minBy, sortBy } from 'es-toolkit';
 import simplify from 'simplify-js';
 
-import { expandBounds, getBounds, getBoundsCenter, areBoundsOverlapping } from '../geometry/bounds';
+import { getBounds, getBoundsCenter } from '../geometry/bounds';
 import {
   addPoints,
   getCrossProduct,
@@ -13,6 +13,7 @@ import {
 } from '../geometry/point';
 import { isPolygonClockwise } from '../geometry/polygon';
 import { getDistanceToSegment, type Segment } from '../geometry/segment';
+import type { SegmentSearch } from '../geometry/segmentSearch';
 import type { Point } from '../records/fields';
 
 const COLLINEAR_TOLERANCE_M = 0.02;
@@ -55,29 +56,13 @@ function areWallsAtCorner(first: Segment, second: Segment): boolean {
   return Math.abs(sine) >= MIN_CORNER_SINE;
 }
 
-function snapVertex(vertex: Point, walls: readonly Segment[]): Point {
-  const getWallDistance = (wall: Segment): number => getDistanceToSegment(vertex, wall);
-  const [nearestWall, ...otherWalls] = sortBy(
-    walls.filter((wall) => getWallDistance(wall) <= WALL_SNAP_RADIUS_M),
-    [getWallDistance],
-  );
+/** Moves a room's `vertex` onto the nearby walls, so that rooms share them. */
+export function snapVertexToWalls(vertex: Point, findWallsNear: SegmentSearch): Point {
+  const [nearestWall, ...otherWalls] = sortBy(findWallsNear(vertex, WALL_SNAP_RADIUS_M), [
+    (wall) => getDistanceToSegment(vertex, wall),
+  ]);
   if (!nearestWall) return vertex;
   const pointOnWall = projectOntoLine(vertex, nearestWall);
   const cornerWall = otherWalls.find((wall) => areWallsAtCorner(wall, nearestWall));
   return cornerWall ? projectOntoLine(pointOnWall, cornerWall) : pointOnWall;
-}
-
-/** Returns a function that moves a polygon's vertices onto nearby `walls`, so that rooms share them. */
-export function createWallSnapper(walls: readonly Segment[]): (polygon: Point[]) => Point[] {
-  const boundedWalls = walls.map((wall) => ({
-    ...wall,
-    bounds: getBounds([wall.start, wall.end]),
-  }));
-  return (polygon) => {
-    const searchBounds = expandBounds(getBounds(polygon), WALL_SNAP_RADIUS_M);
-    const candidates = boundedWalls.filter(({ bounds }) =>
-      areBoundsOverlapping(bounds, searchBounds),
-    );
-    return polygon.map((vertex) => snapVertex(vertex, candidates));
-  };
 }

@@ -4,10 +4,11 @@ import { LIMITS } from '../api/limits';
 import { getBounds, getBoundsCenter } from '../geometry/bounds';
 import { interpolatePoint, rotatePoint, subtractPoints } from '../geometry/point';
 import { getPolygonArea, isSimplePolygon, listPolygonEdges } from '../geometry/polygon';
-import { areSegmentsIntersecting, getDistanceToSegment, type Segment } from '../geometry/segment';
+import { areSegmentsIntersecting, type Segment } from '../geometry/segment';
+import { createSegmentSearch, type SegmentSearch } from '../geometry/segmentSearch';
 import type { Point } from '../records/fields';
 import { findDominantAngleDeg } from './alignScan';
-import { cleanPolygon, createWallSnapper, WALL_SNAP_RADIUS_M } from './cleanPolygon';
+import { cleanPolygon, snapVertexToWalls, WALL_SNAP_RADIUS_M } from './cleanPolygon';
 import { type CapturedRoom, roomScanSchema } from './roomScan';
 
 // In real exports, true corners lay within 0.81 m of a wall, and false ones from 1.8 m away.
@@ -48,12 +49,16 @@ function getRoomLabel({ sections }: CapturedRoom): string {
 }
 
 /** When RoomPlan cannot close the walls, its floor is their bounding rectangle, with false corners. */
-function hasFalseCorner(outline: readonly Point[], walls: readonly Segment[]): boolean {
+function hasFalseCorner(
+  outline: readonly Point[],
+  walls: readonly Segment[],
+  findWallsNear: SegmentSearch,
+): boolean {
   const center = getBoundsCenter(getBounds(outline));
   return outline.some((corner) => {
-    const gapM = Math.min(...walls.map((wall) => getDistanceToSegment(corner, wall)));
-    if (gapM > MAX_CORNER_GAP_M) return true;
-    if (outline.length !== 4 || gapM <= MAX_CORNER_OVERHANG_M) return false;
+    if (findWallsNear(corner, MAX_CORNER_OVERHANG_M).length > 0) return false;
+    if (findWallsNear(corner, MAX_CORNER_GAP_M).length === 0) return true;
+    if (outline.length !== 4) return false;
     return walls.some((wall) => areSegmentsIntersecting(wall, { start: corner, end: center }));
   });
 }
@@ -80,21 +85,23 @@ export function convertScanToPlan(json: unknown): ScannedPlan {
     return { outline: [], rooms: [], doors: [], walls, isComplete: false };
   }
 
-  const snapToWalls = createWallSnapper(walls);
+  const findWallsNear = createSegmentSearch(walls);
+  const snapVertex = (vertex: Point): Point => snapVertexToWalls(vertex, findWallsNear);
   const rooms = (scan.rooms ?? [scan])
     .map((room) => ({
       label: getRoomLabel(room),
-      points: cleanPolygon(snapToWalls(findLargestFloor(room).map(alignPoint))),
+      points: cleanPolygon(findLargestFloor(room).map(alignPoint).map(snapVertex)),
     }))
     .filter(({ points }) => points.length <= LIMITS.pointsPerPlanItem && isSimplePolygon(points));
 
   // A door in a partition that no room follows would be drawn without its wall.
   const edges = [outline, ...rooms.map(({ points }) => points)].flatMap(listPolygonEdges);
+  const findEdgesNear = createSegmentSearch(edges);
   const doors = scan.doors.map(alignSegment).filter(({ start, end }) => {
     const center = interpolatePoint(start, end, 0.5);
-    return edges.some((edge) => getDistanceToSegment(center, edge) <= WALL_SNAP_RADIUS_M);
+    return findEdgesNear(center, WALL_SNAP_RADIUS_M).length > 0;
   });
 
-  const isComplete = scan.floors.length === 1 && !hasFalseCorner(outline, walls);
+  const isComplete = scan.floors.length === 1 && !hasFalseCorner(outline, walls, findWallsNear);
   return { outline, rooms, doors, walls, isComplete };
 }
