@@ -22,20 +22,30 @@ export interface ElevationGrid {
   foreignNodeIds: Set<string>;
 }
 
+/** Computes the fields of the grid that take one pass over the readings. */
+export function indexElevations(
+  content: SurveyContent,
+): Omit<ElevationGrid, 'route' | 'outlierNodeIds'> {
+  const elevations = computeElevations(content);
+  return {
+    elevations,
+    elevationsByNodeId: new Map(elevations.map((elevation) => [elevation.nodeId, elevation])),
+    foreignNodeIds: new Set(listForeignReadings(content).map(({ nodeId }) => nodeId)),
+  };
+}
+
 export function buildElevationGrid(
   content: SurveyContent,
   earlierContent?: SurveyContent,
   addedNodes?: readonly PlanNode[],
 ): ElevationGrid {
-  const elevations = computeElevations(content);
+  const index = indexElevations(content);
   const nodes = listSurveyNodes(content, earlierContent, addedNodes);
-  const reference = elevations.find(({ reading }) => !reading);
+  const reference = index.elevations.find(({ reading }) => !reading);
   return {
+    ...index,
     route: buildRoute(nodes, reference ?? { x: 0, y: 0 }),
-    elevations,
-    elevationsByNodeId: new Map(elevations.map((elevation) => [elevation.nodeId, elevation])),
-    outlierNodeIds: findOutlierNodeIds(elevations, content.survey.gridSpacingM),
-    foreignNodeIds: new Set(listForeignReadings(content).map(({ nodeId }) => nodeId)),
+    outlierNodeIds: findOutlierNodeIds(index.elevations, content.survey.gridSpacingM),
   };
 }
 

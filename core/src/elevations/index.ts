@@ -6,6 +6,7 @@ export * from './elevationGrid';
 export * from './entryText';
 export * from './followUp';
 export * from './grid';
+export * from './gridSelector';
 export * from './instrument';
 export * from './nodeId';
 export * from './outliers';

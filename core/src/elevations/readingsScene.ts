@@ -1,4 +1,4 @@
-import { maxBy, minBy, sortBy } from 'es-toolkit';
+import { maxBy, minBy } from 'es-toolkit';
 
 import { type Bounds, expandBounds, getBounds, isPointInBounds } from '../geometry/bounds';
 import type { UnitSystem } from '../records/company';
@@ -23,6 +23,8 @@ const FONT_SIZE = 12;
 const CHIP_PADDING_PX = 3;
 const REFERENCE_RADIUS_PX = 9;
 const BADGE_RADIUS_PX = 7;
+const OUTLIER_PRIORITY = 2;
+const EXTREME_PRIORITY = 1;
 
 interface ReadingsSceneOptions {
   contourIntervalMm: number;
@@ -34,6 +36,8 @@ interface ReadingChip {
   center: Point;
   text: string;
   bounds: Bounds;
+  /** Of two overlapping labels, the one with the higher priority is kept. */
+  priority: number;
 }
 
 function createDot({ x, y }: Point, radiusPx: number, fill: string): CirclePrimitive {
@@ -73,16 +77,12 @@ function buildUnmeasuredNodeScene(node: SurveyNode, center: Point, grid: Elevati
   return [{ ...createDot(center, 4, PALETTE.surface), strokeWidth: 1.5 }];
 }
 
-/** Sorts first the readings that keep their label when labels would overlap. */
-function sortByLabelPriority({ elevations, outlierNodeIds }: ElevationGrid): NodeElevation[] {
-  const included = elevations.filter(({ isExcluded }) => !isExcluded);
-  const extremes = [maxBy, minBy].map((pick) => pick(included, ({ valueMm }) => valueMm));
-  return sortBy(elevations, [
-    ({ nodeId }) => (outlierNodeIds.has(nodeId) ? 0 : 1),
-    (elevation) => (extremes.includes(elevation) ? 0 : 1),
-    'y',
-    'x',
-  ]);
+function compareChips(first: ReadingChip, second: ReadingChip): number {
+  return (
+    second.priority - first.priority ||
+    first.elevation.y - second.elevation.y ||
+    first.elevation.x - second.elevation.x
+  );
 }
 
 /** Draws the reference, each reading as a coloured value, and each other node as a ring. */
@@ -91,9 +91,9 @@ export function buildReadingsScene(
   viewport: Viewport,
   { contourIntervalMm, units }: ReadingsSceneOptions,
 ): Scene {
-  const valuesMm = grid.elevations
-    .filter(({ isExcluded }) => !isExcluded)
-    .map(({ valueMm }) => valueMm);
+  const included = grid.elevations.filter(({ isExcluded }) => !isExcluded);
+  const extremes = [maxBy, minBy].map((pick) => pick(included, ({ valueMm }) => valueMm));
+  const valuesMm = included.map(({ valueMm }) => valueMm);
   const scale = createElevationScale(valuesMm, contourIntervalMm);
   const screenBounds = { minX: 0, minY: 0, maxX: viewport.widthPx, maxY: viewport.heightPx };
   const visibleBounds = expandBounds(screenBounds, 2 * FONT_SIZE);
@@ -103,14 +103,18 @@ export function buildReadingsScene(
   const referenceCenters = grid.elevations
     .filter(({ reading }) => !reading)
     .map((reference) => convertToScreen(reference, viewport));
-  const chips = sortByLabelPriority(grid)
+  const chips = grid.elevations
     .filter((elevation) => elevation.reading && isVisible(elevation))
     .map((elevation): ReadingChip => {
       const center = convertToScreen(elevation, viewport);
       const text = formatElevationValue(elevation.valueMm, units);
       const bounds = expandBounds(estimateLabelBounds(text, center, FONT_SIZE), CHIP_PADDING_PX);
-      return { elevation, center, text, bounds };
-    });
+      const priority =
+        (grid.outlierNodeIds.has(elevation.nodeId) ? OUTLIER_PRIORITY : 0) +
+        (extremes.includes(elevation) ? EXTREME_PRIORITY : 0);
+      return { elevation, center, text, bounds, priority };
+    })
+    .sort(compareChips);
   const obstacles = referenceCenters.map((center) =>
     expandBounds(getBounds([center]), REFERENCE_RADIUS_PX),
   );

@@ -2,7 +2,17 @@ import { groupBy, sortBy } from 'es-toolkit';
 
 import { findNearestPoint } from '../geometry/point';
 import type { Point } from '../records/fields';
+import { createRadiusSearch } from './radiusSearch';
 import type { SurveyNode } from './surveyNodes';
+
+/** Usually reaches the next room. The search widens until it finds one. */
+const INITIAL_SEARCH_RADIUS_M = 4;
+
+/** A corner of a room, with the order of the room's nodes from there. */
+interface Entrance extends Point {
+  roomKey: string;
+  order: SurveyNode[];
+}
 
 function getRoomKey({ room }: SurveyNode): string {
   return room?.id ?? '';
@@ -22,18 +32,26 @@ function listSerpentineOrders(nodes: readonly SurveyNode[]): SurveyNode[][] {
 
 /** Orders `nodes` room by room, entering each time the room corner that is nearest. */
 export function buildRoute(nodes: readonly SurveyNode[], start: Point): SurveyNode[] {
-  const route: SurveyNode[] = [];
-  let entrances = Object.values(groupBy(nodes, getRoomKey))
+  const rooms = Object.values(groupBy(nodes, getRoomKey));
+  const entrances = rooms
     .flatMap(listSerpentineOrders)
     .flatMap((order) =>
-      order[0] ? { x: order[0].x, y: order[0].y, room: order[0].room, order } : [],
+      order[0] ? { x: order[0].x, y: order[0].y, roomKey: getRoomKey(order[0]), order } : [],
     );
-  let entrance = findNearestPoint(entrances, start);
-  while (entrance) {
-    const { room, order } = entrance;
+  const findEntrancesNear = createRadiusSearch(entrances);
+  const visitedRoomKeys = new Set<string>();
+  const findNextEntrance = (position: Point, radiusM: number): Entrance => {
+    const candidates = findEntrancesNear(position, radiusM).filter(
+      ({ roomKey }) => !visitedRoomKeys.has(roomKey),
+    );
+    return findNearestPoint(candidates, position) ?? findNextEntrance(position, 2 * radiusM);
+  };
+
+  const route: SurveyNode[] = [];
+  while (visitedRoomKeys.size < rooms.length) {
+    const { roomKey, order } = findNextEntrance(route.at(-1) ?? start, INITIAL_SEARCH_RADIUS_M);
+    visitedRoomKeys.add(roomKey);
     route.push(...order);
-    entrances = entrances.filter((other) => other.room !== room);
-    entrance = findNearestPoint(entrances, order.at(-1) ?? start);
   }
   return route;
 }

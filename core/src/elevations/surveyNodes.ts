@@ -1,4 +1,4 @@
-import { compact, memoize, uniqBy } from 'es-toolkit';
+import { compact, differenceBy, memoize, uniqBy } from 'es-toolkit';
 
 import { expandBounds, getBounds, isPointInBounds } from '../geometry/bounds';
 import { formatIndexAsLetters } from '../geometry/walls';
@@ -101,13 +101,13 @@ export function listSurveyNodes(
     ...addedNodes,
   ];
   const selectedNodeIds = new Set(selectedNodes.map(({ nodeId }) => nodeId));
-  const gridNodes = listGridNodes(outline, gridSpacingM).filter(
-    ({ nodeId }) => !selectedNodeIds.has(nodeId),
-  );
+  const gridNodes = listGridNodes(outline, gridSpacingM);
+  const unselectedNodes = gridNodes.filter(({ nodeId }) => !selectedNodeIds.has(nodeId));
+  const offGridNodes = differenceBy(selectedNodes, gridNodes, ({ nodeId }) => nodeId);
   const allNodes = [
     ...selectedNodes,
     ...listCornerNodes(outline),
-    ...removeRedundantNodes(gridNodes, selectedNodes, gridSpacingM),
+    ...removeRedundantNodes(unselectedNodes, offGridNodes, gridSpacingM),
   ];
 
   const repeatsEarlierSurvey =

@@ -68,7 +68,8 @@ export function removeOverlappingLabels<Candidate extends { bounds: Bounds }>(
   const occupiedBounds = [...obstacles];
   return candidates.filter(({ bounds }) => {
     if (occupiedBounds.some((other) => areBoundsOverlapping(bounds, other))) return false;
-    occupiedBounds.push(bounds);
+    // Candidates come mostly in order of position, so the latest is the likeliest to overlap.
+    occupiedBounds.unshift(bounds);
     return true;
   });
 }

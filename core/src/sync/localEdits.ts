@@ -1,29 +1,40 @@
+import { memoize, sumBy } from 'es-toolkit';
+
+import { getSurveyId } from '../records/content';
 import { type SyncedRecord, syncedRecordSchema } from '../records/syncedRecord';
 import { describeInvalidRecord } from './rejections';
 import type { ChangeRejection } from './serverRecord';
-import { countAddedItems, findLimitRejection, getSurveyUsage, getUsageKey } from './surveyLimits';
+import {
+  countLimitedItems,
+  findLimitRejection,
+  getSurveyUsage,
+  getUsageKey,
+  type SurveyUsage,
+} from './surveyLimits';
 
 /** Applies the server's validation and limits to `edit`. `storedRecords` covers the surveys that it changes. */
 export function findEditRejection(
   edit: readonly SyncedRecord[],
   storedRecords: readonly SyncedRecord[],
 ): ChangeRejection | undefined {
-  const storedById = new Map(storedRecords.map((record) => [record.id, record]));
-  const itemCounts = new Map<string, number>();
-  function addItems(record: SyncedRecord, replaced?: SyncedRecord): void {
-    const usageKey = getUsageKey(getSurveyUsage(record));
-    itemCounts.set(usageKey, (itemCounts.get(usageKey) ?? 0) + countAddedItems(record, replaced));
-  }
-  for (const record of storedRecords) addItems(record);
   for (const record of edit) {
     const { error } = syncedRecordSchema.safeParse(record);
     if (error) return describeInvalidRecord(error);
-    addItems(record, storedById.get(record.id));
   }
+  const editedIds = new Set(edit.map(({ id }) => id));
+  const records = [...storedRecords.filter(({ id }) => !editedIds.has(id)), ...edit];
+  const countItems = memoize(
+    ({ recordType, surveyId }: SurveyUsage) =>
+      sumBy(
+        records.filter(
+          (other) => other.recordType === recordType && getSurveyId(other) === surveyId,
+        ),
+        countLimitedItems,
+      ),
+    { getCacheKey: getUsageKey },
+  );
   return edit
-    .map((record) =>
-      findLimitRejection(record, itemCounts.get(getUsageKey(getSurveyUsage(record))) ?? 0),
-    )
+    .map((record) => findLimitRejection(record, countItems(getSurveyUsage(record))))
     .find(Boolean);
 }
 

@@ -18,7 +18,7 @@ export interface SurveyUsage {
   itemCount: number;
 }
 
-function countLimitedItems(record: SyncedRecord): number {
+export function countLimitedItems(record: SyncedRecord): number {
   if (record.deleted || !SURVEY_LIMITS[record.recordType]) return 0;
   return record.recordType === 'photoPin' ? record.mediaIds.length : 1;
 }

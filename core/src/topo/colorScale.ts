@@ -91,19 +91,20 @@ export function createChangeScale(
   return createScale(steps, [...dropsMm, ...risesMm]);
 }
 
-/** Returns the middle of the band of `valueMm`, from −1 to 1. An edge belongs to the outer band. */
-function getBandFraction({ bands, limitMm }: ColorScale, valueMm: number): number {
-  const magnitudeMm = Math.abs(valueMm) + ROUNDING_TOLERANCE_MM;
-  const band = bands.find(({ toMm }) => magnitudeMm < toMm) ?? bands.at(-1);
-  return band ? (Math.sign(valueMm) * (band.fromMm + band.toMm)) / 2 / limitMm : 0;
+/** An edge belongs to the outer band. 0 has no outer side, and so no band. */
+function findBand({ bands }: ColorScale, valueMm: number): ColorBand | undefined {
+  if (valueMm === 0) return undefined;
+  const outwardMm = valueMm + Math.sign(valueMm) * ROUNDING_TOLERANCE_MM;
+  return bands.find(({ toMm }) => outwardMm < toMm) ?? bands.at(-1);
 }
 
 export function getScaleColor(scale: ColorScale, valueMm: number): string {
-  return getFractionColor(getBandFraction(scale, valueMm));
+  return findBand(scale, valueMm)?.color ?? getFractionColor(0);
 }
 
 /** Returns the colour of text that is drawn on `getScaleColor(scale, valueMm)`. */
 export function getScaleTextColor(scale: ColorScale, valueMm: number): string {
-  const isDarkBand = Math.abs(getBandFraction(scale, valueMm)) > LIGHT_TEXT_FRACTION;
-  return isDarkBand ? PALETTE.surface : PALETTE.text;
+  const band = findBand(scale, valueMm);
+  const middleMm = band ? (band.fromMm + band.toMm) / 2 : 0;
+  return Math.abs(middleMm) / scale.limitMm > LIGHT_TEXT_FRACTION ? PALETTE.surface : PALETTE.text;
 }

@@ -1,5 +1,6 @@
 import {
   buildElevationGrid,
+  createElevationGridSelector,
   type ElevationGrid,
   findGridNode,
   findNextNode,
@@ -42,14 +43,15 @@ export function useNodeSelection(): NodeSelection {
   const { content, projectContent, canvas } = useWorkspace();
   const [state, setState] = useState<SelectionState>({ skippedNodeIds: [] });
   const [addedNode, setAddedNode] = useState<PlanNode>();
+  const [selectGrid] = useState(createElevationGridSelector);
 
   const earlierContent = listEarlierSurveys(projectContent.surveys, content.survey)
     .filter(({ readings }) => readings.length > 0)
     .at(-1);
   const pendingNode = addedNode?.nodeId === state.nodeId ? addedNode : undefined;
   const grid = useMemo(
-    () => buildElevationGrid(content, earlierContent, pendingNode && [pendingNode]),
-    [content, earlierContent, pendingNode],
+    () => selectGrid(content, earlierContent, pendingNode && [pendingNode]),
+    [selectGrid, content, earlierContent, pendingNode],
   );
   const selectedNode = findGridNode(grid, state.nodeId);
   const followNode = useFollowNode(selectedNode);
