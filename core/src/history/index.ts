@@ -1,1 +1,2 @@
-export * from './undoHistory';
+export * from './surveyEditor';
+export { EMPTY_UNDO_HISTORY, type UndoHistory } from './undoHistory';

@@ -23,18 +23,6 @@ export interface HistoryResult {
   edit: SyncedRecord[];
 }
 
-/** Edits one survey. The app and the web site implement it on their own stores. */
-export interface SurveyEditor {
-  /** Saves `edit` as one undo step. Returns false when it was refused. */
-  saveEdit: (edit: readonly SyncedRecord[]) => boolean;
-  canUndo: boolean;
-  canRedo: boolean;
-  undoEdit: () => void;
-  redoEdit: () => void;
-}
-
-export const SKIPPED_STEP_MESSAGE = 'That step was skipped because it was edited since';
-
 export const EMPTY_UNDO_HISTORY: UndoHistory = { undoSteps: [], redoSteps: [] };
 
 function indexRecords(content: SurveyContent): Map<string, SyncedRecord> {

@@ -1,13 +1,4 @@
-import {
-  type HistoryResult,
-  recordUndoStep,
-  redoLastStep,
-  SKIPPED_STEP_MESSAGE,
-  type SurveyContent,
-  type SurveyEditor,
-  type SyncedRecord,
-  undoLastStep,
-} from '@levelmark/core';
+import { createSurveyEditor, type SurveyContent, type SurveyEditor } from '@levelmark/core';
 import useLatestCallback from 'use-latest-callback';
 
 import { useSaveRecords } from '../../../services/hooks';
@@ -17,23 +8,14 @@ import { useUndoHistory } from './UndoHistoryProvider';
 export function useSurveyEditor(content: SurveyContent): SurveyEditor {
   const saveRecords = useSaveRecords();
   const [history, updateHistory] = useUndoHistory(content.survey.id);
-
-  const saveEdit = useLatestCallback((edit: readonly SyncedRecord[]) => {
-    const isSaved = saveRecords(edit);
-    if (isSaved) updateHistory((current) => recordUndoStep(current, content, edit));
-    return isSaved;
+  const editor = createSurveyEditor({
+    history,
+    updateHistory,
+    getContent: () => content,
+    saveRecords,
+    showMessage: showToast,
   });
-
-  const applyHistoryResult = (result: HistoryResult): void => {
-    if (result.edit.length === 0) showToast(SKIPPED_STEP_MESSAGE);
-    if (saveRecords(result.edit)) updateHistory(() => result.history);
-  };
-
-  return {
-    saveEdit,
-    canUndo: history.undoSteps.length > 0,
-    canRedo: history.redoSteps.length > 0,
-    undoEdit: () => applyHistoryResult(undoLastStep(history, content)),
-    redoEdit: () => applyHistoryResult(redoLastStep(history, content)),
-  };
+  // A caller that awaited the camera must not save against the `content` of an earlier render.
+  const saveEdit = useLatestCallback(editor.saveEdit);
+  return { ...editor, saveEdit };
 }
