@@ -2,6 +2,7 @@ export * from './cracks';
 export * from './drawing';
 export * from './planBounds';
 export { isDraftTool } from './editor/draft';
+export * from './editor/draftUndo';
 export * from './editor/reducePlanEditor';
 export { findSelectedElement, type SelectedElement } from './editor/selection';
 export * from './editor/texts';

@@ -68,6 +68,10 @@ export function reducePlanEditor(
       return { state: { ...state, selection: event.selection } };
     case 'addDraftWall':
       return addDraftWall(state, event.direction, event.lengthM, context);
+    case 'restoreDraft': {
+      const { tool, points: draftPoints } = event;
+      return { state: { ...clearDraft(state), tool, draftPoints, selection: undefined } };
+    }
     case 'closeDraft':
       return closeDraft(state, context);
     case 'discardDraft':

@@ -53,6 +53,7 @@ export type PlanEditorEvent =
   | { type: 'selectTool'; tool: PlanTool; symbolId?: string }
   | { type: 'select'; selection: PlanSelection | undefined }
   | { type: 'addDraftWall'; direction: WallDirection; lengthM: number }
+  | { type: 'restoreDraft'; tool: 'outline' | 'room'; points: readonly Point[] }
   | { type: 'closeDraft' | 'discardDraft' | 'undoDraftPoint' | 'redoDraftPoint' }
   | { type: 'addNote'; text: string }
   | { type: 'setWallLength'; lengthM: number }

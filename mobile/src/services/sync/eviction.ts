@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 
 import { deleteMediaFiles } from '../media/mediaFiles';
-import { eraseEntrySettings } from '../storage/entrySettings';
+import { eraseSurveyState } from '../storage/surveyState';
 import { evictContent } from '../store/actions';
 import { checkpointActions } from '../store/checkpointSlice';
 import type { ReplicaState } from '../store/createReplicaStore';
@@ -48,7 +48,7 @@ export async function evictUnusedProjects(context: SyncContext): Promise<void> {
 /** Erases every record and file that the server has. Local work stays for the member's next sign-in. */
 export async function eraseSyncedData(context: SyncContext): Promise<void> {
   const { store, withContent, listProjectIds, flushWrites } = context.replica;
-  await eraseEntrySettings(context.adapters.keyValueStore, store.getState().account.member.id);
+  await eraseSurveyState(context.adapters.keyValueStore, store.getState().account.member.id);
   store.dispatch(checkpointActions.clearCursors());
   await flushWrites();
   await withContent(listProjectIds(), async () => {

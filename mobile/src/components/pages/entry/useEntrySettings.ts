@@ -6,7 +6,7 @@ import { useAdapters } from '../../../services/adapters/AdaptersContext';
 import type { KeyValueStore } from '../../../services/adapters/storage';
 import { useMember } from '../../../services/hooks';
 import { reportError } from '../../../services/reportError';
-import { getEntrySettingsKey } from '../../../services/storage/entrySettings';
+import { getSurveyStateKey } from '../../../services/storage/surveyState';
 import { showErrorToast } from '../../common/toast';
 
 const entrySettingsSchema = z.object({
@@ -38,7 +38,7 @@ async function readSettings(store: KeyValueStore, key: string): Promise<StoredSe
 export function useEntrySettings(survey: Survey): EntrySettings {
   const { keyValueStore, crashReporter } = useAdapters();
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
-  const storageKey = getEntrySettingsKey(useMember().id, survey.id);
+  const storageKey = getSurveyStateKey(useMember().id, 'entrySettings.v1', survey.id);
 
   useEffect(() => {
     readSettings(keyValueStore, storageKey).then(setSettings, (error: unknown) => {

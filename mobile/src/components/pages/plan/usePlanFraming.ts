@@ -5,6 +5,7 @@ import {
   getBoundsCenter,
   getPlanBounds,
   listUnderlayCorners,
+  type Plan,
   type PlanDrawing,
   type Point,
 } from '@levelmark/core';
@@ -22,17 +23,16 @@ export function getEditorBounds(drawing: PlanDrawing, draftPoints: readonly Poin
   return outline.length === 0 && points.length > 1 ? getBounds(points) : getPlanBounds(drawing);
 }
 
+/** Returns a key that changes when the outline or underlay is added, removed, replaced or rescaled. */
+export function getFramingKey({ outline, source, isScaled, underlay }: Plan): string {
+  return [outline.length === 0, source, isScaled, underlay?.mediaId, underlay?.scaleMPerPx].join();
+}
+
 /** Fits a new or rescaled outline or underlay, and selects and centres the route's `focusId`. */
 export function usePlanFraming({ dispatch }: PlanEditor): void {
   const { content, canvas, focusId } = useWorkspace();
-  const { outline, source, isScaled, underlay } = content.plan;
-  const framingKey = [
-    outline.length === 0,
-    source,
-    isScaled,
-    underlay?.mediaId,
-    underlay?.scaleMPerPx,
-  ].join();
+  const { outline } = content.plan;
+  const framingKey = getFramingKey(content.plan);
   const framingKeyRef = useRef(framingKey);
 
   const fitDrawing = useEffectEvent((hasChanged: boolean) => {

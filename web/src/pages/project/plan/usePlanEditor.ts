@@ -1,4 +1,5 @@
 import {
+  addDraftUndo,
   createPlanEditorState,
   type PlanEditorEvent,
   type PlanEditorState,
@@ -24,7 +25,6 @@ const COMMAND_VIEWPORT: Viewport = {
   originYPx: 0,
 };
 
-/** Its undo steps through the corners of an unfinished shape before it steps through saved edits. */
 export interface PlanEditor extends SurveyEditor {
   state: PlanEditorState;
   sendEvent: (event: PlanEditorEvent, viewport?: Viewport) => PlanEditorState;
@@ -75,15 +75,5 @@ export function usePlanEditor(): PlanEditor {
     return result.state;
   }
 
-  const hasDraft = state.draftPoints.length > 0;
-  const hasUndoneDraft = state.undoneDraftPoints.length > 0;
-  return {
-    state,
-    sendEvent,
-    saveEdit: editor.saveEdit,
-    canUndo: hasDraft || editor.canUndo,
-    canRedo: hasUndoneDraft || editor.canRedo,
-    undoEdit: hasDraft ? () => sendEvent({ type: 'undoDraftPoint' }) : editor.undoEdit,
-    redoEdit: hasUndoneDraft ? () => sendEvent({ type: 'redoDraftPoint' }) : editor.redoEdit,
-  };
+  return { state, sendEvent, ...addDraftUndo(editor, state, sendEvent) };
 }
