@@ -1,12 +1,15 @@
 import { findChromiumPath } from '@levelmark/dev/prerequisites';
 import { defineConfig } from '@playwright/test';
 
+import type { TestOptions } from './support/fixtures';
+
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, hasTouch: true };
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 const TABLET = { viewport: { width: 1180, height: 820 }, hasTouch: true };
+const PORTRAIT_TABLET = { viewport: { width: 820, height: 1180 }, hasTouch: true };
 const DESKTOP = { viewport: { width: 1440, height: 900 } };
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   outputDir: '../artifacts/test-results',
   fullyParallel: true,
   forbidOnly: true,
@@ -27,6 +30,8 @@ export default defineConfig({
     { name: 'screenshots-small', testDir: 'screenshots/app', use: SMALL_PHONE },
     { name: 'screenshots-phone', testDir: 'screenshots/app', use: PHONE },
     { name: 'screenshots-tablet', testDir: 'screenshots/app', use: TABLET },
+    { name: 'screenshots-tablet-portrait', testDir: 'screenshots/app', use: PORTRAIT_TABLET },
+    { name: 'screenshots-large-text', testDir: 'screenshots/app', use: { ...PHONE, fontScale: 2 } },
     { name: 'screenshots-report', testDir: 'screenshots/report' },
     { name: 'screenshots-web', testDir: 'screenshots/web', use: DESKTOP },
     { name: 'screenshots-web-narrow', testDir: 'screenshots/web', use: PHONE },

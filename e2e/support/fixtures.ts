@@ -23,7 +23,12 @@ interface OpenAppOptions {
   page?: Page;
 }
 
-interface TestFixtures {
+export interface TestOptions {
+  /** The system's text size that the preview simulates. */
+  fontScale: number;
+}
+
+interface TestFixtures extends TestOptions {
   /** The real server, on a seeded database of this test's own. It is also the `baseURL`. */
   server: TestServer;
   /** The logins of a new company without projects. */
@@ -35,6 +40,7 @@ interface TestFixtures {
 }
 
 export const test = base.extend<TestFixtures, { previewUrl: string }>({
+  fontScale: [1, { option: true }],
   previewUrl: [
     async ({}, provide) => {
       const previewServer = fastify({ forceCloseConnections: true });
@@ -57,11 +63,14 @@ export const test = base.extend<TestFixtures, { previewUrl: string }>({
       field: { email: field.member.email, password: TEST_PASSWORD },
     });
   },
-  openApp: ({ page: defaultPage, server, previewUrl }, provide) =>
+  openApp: ({ page: defaultPage, server, previewUrl, fontScale }, provide) =>
     provide(async ({ account = 'field', switches, page = defaultPage } = {}) => {
-      await page.goto(
-        `${previewUrl}/?${new URLSearchParams({ api: server.url, ...switches }).toString()}`,
-      );
+      const query = new URLSearchParams({
+        api: server.url,
+        fontScale: String(fontScale),
+        ...switches,
+      });
+      await page.goto(`${previewUrl}/?${query.toString()}`);
       if (account) await signInToApp(page, ACCOUNTS[account]);
     }),
   createPage: async ({ browser }, provide) => {
