@@ -34,13 +34,25 @@ test.describe('an empty plan', () => {
     expect(await counter.jsonValue()).toEqual({ tapCount: 17 });
   });
 
-  test('asks before another mode discards an unfinished outline', async ({ page }) => {
+  test('keeps an unclosed outline through a change of mode', async ({ page }) => {
     await typeWalls(page, SAMPLE_HOUSE_WALLS.slice(0, 2));
 
     await selectTab(page, 'Elevations');
-    await tapButton(page, 'Keep drawing');
+    await selectTab(page, 'Plan');
 
     await expect(getVisibleText(page, `32' 0"`)).toBeVisible();
+  });
+
+  test('keeps an unclosed outline through a restart', async ({ page }) => {
+    await typeWalls(page, SAMPLE_HOUSE_WALLS);
+    await tapButton(page, 'Hide keypad');
+
+    await page.reload();
+    await openProject(page, 'New House');
+    await openLatestSurvey(page);
+    await tapButton(page, 'Close shape');
+
+    await expect(getVisibleText(page, '2,004 sq ft')).toBeVisible();
   });
 });
 
@@ -61,15 +73,6 @@ test.describe('the sample plan', () => {
     await expect(getButton(page, 'Undo')).toBeDisabled();
   });
 
-  test('selects a crack from the list of a tablet', async ({ page }) => {
-    await page.setViewportSize({ width: 820, height: 1180 });
-
-    await tapButton(page, /^Crack C2/);
-    await tapButton(page, 'Details');
-
-    await expect(page.getByRole('dialog', { name: 'Crack C2' })).toBeVisible();
-  });
-
   test('keeps the details of a traced crack', async ({ page }) => {
     await tapButton(page, 'Crack');
     await dragOnPlan(page, [30, 45], [24, 46], [20, 44]);
@@ -86,5 +89,31 @@ test.describe('the sample plan', () => {
       'Floor · 1/16 in wide',
     );
     await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Under the table');
+  });
+});
+
+test.describe('crack details on a tablet', () => {
+  test.use({ viewport: { width: 820, height: 1180 } });
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp();
+    await openProject(page);
+    await openLatestSurvey(page);
+    await tapButton(page, /^Crack C2/);
+  });
+
+  test('open in the side panel', async ({ page }) => {
+    const toolbarBox = await page.getByRole('toolbar').boundingBox();
+    const titleBox = await page.getByRole('heading', { name: 'Crack C2' }).boundingBox();
+
+    expect(titleBox?.x).toBe(toolbarBox?.x);
+  });
+
+  test('save the typed note when a tap on the plan closes them', async ({ page }) => {
+    await fillField(page, 'Note', 'Wider at the top');
+
+    await tapPlan(page, [10, 10]);
+    await tapButton(page, 'Details');
+
+    await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Wider at the top');
   });
 });

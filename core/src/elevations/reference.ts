@@ -3,8 +3,10 @@ import { groupBy } from 'es-toolkit';
 import { LIMITS } from '../api/limits';
 import type { SurveyContent } from '../records/content';
 import type { Reading } from '../records/reading';
+import type { Survey } from '../records/survey';
 import { createTombstone } from '../records/syncedRecord';
 import { computeElevations } from './computeElevations';
+import type { PlanNode } from './grid';
 
 /** Readings that another device took against one reference that is not the survey's. */
 export interface ForeignReadingGroup {
@@ -63,4 +65,9 @@ export function convertForeignReadings(
         : { ...reading, referenceNodeId, valueMm: reading.valueMm + referenceElevationMm },
     )
     .filter(({ valueMm }) => Math.abs(valueMm) <= LIMITS.readingMagnitudeMm);
+}
+
+/** Readings need a reference, and the reference itself takes none. */
+export function canTakeReading({ referenceNodeId }: Survey, node: PlanNode | undefined): boolean {
+  return referenceNodeId !== undefined && node !== undefined && node.nodeId !== referenceNodeId;
 }

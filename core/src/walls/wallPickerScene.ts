@@ -32,12 +32,16 @@ function buildWallBadge(label: string, center: Point, hasProfile: boolean): Scen
   ];
 }
 
-/** Draws each wall's letter, the longest walls first, and emphasises the walls that have a profile. */
-export function buildWallPickerScene(content: SurveyContent, viewport: Viewport): Scene {
+/** Draws the letter of each unselected wall, the longest first, and emphasises those that have a profile. */
+export function buildWallPickerScene(
+  content: SurveyContent,
+  viewport: Viewport,
+  selectedWall?: Wall,
+): Scene {
   const profiledWallKeys = new Set(content.wallProfiles.map(({ wallKey }) => wallKey));
-  const walls = listWalls(content.plan.outline).sort(
-    (first, second) => second.lengthM - first.lengthM,
-  );
+  const walls = listWalls(content.plan.outline)
+    .filter(({ wallKey }) => wallKey !== selectedWall?.wallKey)
+    .sort((first, second) => second.lengthM - first.lengthM);
   const badges = walls.map((wall) => {
     const center = convertToScreen(interpolatePoint(wall.start, wall.end, 0.5), viewport);
     return { wall, center, bounds: expandBounds(getBounds([center]), BADGE_RADIUS_PX) };

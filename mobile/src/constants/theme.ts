@@ -5,6 +5,7 @@ export const COLORS = {
   ...PALETTE,
   segmentTrack: '#E3E8EF',
   backdrop: 'rgba(20, 32, 46, 0.45)',
+  lightBackdrop: 'rgba(20, 32, 46, 0.1)',
   photoOverlay: 'rgba(20, 32, 46, 0.8)',
 } as const;
 
@@ -65,6 +66,7 @@ export const SIZES = {
   button: 52,
   keypadKey: 56,
   wideLayoutMinWidth: 768,
+  tallWindowMinHeight: 700,
   sidePanelWidth: 360,
   contentMaxWidth: 640,
 } as const;

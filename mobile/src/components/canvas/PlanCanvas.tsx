@@ -3,16 +3,13 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useState }
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { SPACING } from '../../constants/theme';
-import { IconButton } from '../common/IconButton';
+import { CanvasButtons } from './CanvasButtons';
 import { CanvasGestures } from './CanvasGestures';
 import { CanvasHint } from './CanvasHint';
 import { CanvasLayer } from './CanvasLayer';
 import { type CanvasTransform, getInverseStyle, getTransformStyle } from './canvasTransform';
 import type { CanvasController } from './useCanvasController';
 import { type PointerHandlers, usePointerDispatcher } from './usePointerDispatcher';
-
-const ZOOM_STEP = 1.6;
 
 interface PlanCanvasProps extends PointerHandlers {
   controller: CanvasController;
@@ -35,7 +32,7 @@ export function PlanCanvas({
   children,
   ...handlers
 }: PlanCanvasProps): ReactElement {
-  const { viewport, setSize, setTransform, zoomBy, fitBounds } = controller;
+  const { viewport, setSize, setTransform } = controller;
   const [isMeasured, setIsMeasured] = useState(false);
   const dispatchPointerEvent = usePointerDispatcher(viewport, handlers);
   const dotGridScene = useMemo(
@@ -76,27 +73,7 @@ export function PlanCanvas({
         onTransformEnd={setTransform}
       />
       {hint !== undefined && <CanvasHint text={hint} />}
-      <View style={[styles.buttons, styles.actions]}>{actions}</View>
-      <View style={[styles.buttons, styles.zoomButtons]}>
-        <IconButton
-          variant="floating"
-          icon="minus"
-          label="Zoom out"
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          variant="floating"
-          icon="plus"
-          label="Zoom in"
-          onPress={() => zoomBy(ZOOM_STEP)}
-        />
-        <IconButton
-          variant="floating"
-          icon="fit-to-screen-outline"
-          label="Fit to screen"
-          onPress={() => fitBounds(bounds)}
-        />
-      </View>
+      <CanvasButtons controller={controller} bounds={bounds} actions={actions} />
     </View>
   );
 }
@@ -105,7 +82,4 @@ const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
   layers: { position: 'absolute', inset: 0, transformOrigin: 'left top', pointerEvents: 'none' },
   hidden: { opacity: 0 },
-  buttons: { position: 'absolute', bottom: SPACING.sm, flexDirection: 'row', gap: SPACING.sm },
-  actions: { left: SPACING.md },
-  zoomButtons: { right: SPACING.md },
 });

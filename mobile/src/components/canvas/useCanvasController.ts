@@ -14,19 +14,34 @@ import { type CanvasTransform, scaleTransform } from './canvasTransform';
 
 // Leaves room for the dimension lines around the outline.
 const FIT_PADDING_PX = 36;
-// Keep a fitted drawing clear of the hint above it and the buttons below it.
-const FIT_TOP_INSET_PX = 24;
-const FIT_BOTTOM_INSET_PX = 44;
+// Keep a fitted drawing clear of the hint and of the buttons, by the direction of the buttons.
+const FIT_INSETS_PX = {
+  row: { top: 24, bottom: 44, side: 0 },
+  column: { top: 16, bottom: 4, side: 36 },
+};
+const BUTTON_ROW_MIN_HEIGHT_PX = 320;
 
 /** When the canvas is resized, bounds stay fitted, a centre stays centred, and a transform stays as it is. */
 type Framing =
   { bounds: Bounds } | { center: Point; pxPerM: number } | { transform: CanvasTransform };
 
+/** A short canvas has more width than height to spare, so its buttons stand beside the drawing. */
+export function getButtonDirection({ heightPx }: Size): 'row' | 'column' {
+  return heightPx < BUTTON_ROW_MIN_HEIGHT_PX ? 'column' : 'row';
+}
+
 function fitBetweenInsets(bounds: Bounds, size: Size): Viewport {
-  const heightPx = size.heightPx - FIT_TOP_INSET_PX - FIT_BOTTOM_INSET_PX;
+  const { top, bottom, side } = FIT_INSETS_PX[getButtonDirection(size)];
+  const widthPx = size.widthPx - 2 * side;
+  const heightPx = size.heightPx - top - bottom;
   const paddingPx = Math.min(FIT_PADDING_PX, heightPx / 8);
-  const viewport = fitViewport(bounds, { ...size, heightPx }, paddingPx);
-  return { ...viewport, ...size, originYPx: viewport.originYPx + FIT_TOP_INSET_PX };
+  const viewport = fitViewport(bounds, { widthPx, heightPx }, paddingPx);
+  return {
+    ...viewport,
+    ...size,
+    originXPx: viewport.originXPx + side,
+    originYPx: viewport.originYPx + top,
+  };
 }
 
 function resolveViewport(framing: Framing, size: Size): Viewport {

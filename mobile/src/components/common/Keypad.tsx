@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
+import { useIsShortWindow } from '../layout/useIsShortWindow';
 import { KeypadButton, type KeypadKey } from './KeypadButton';
 
 export type { KeypadKey };
 
 const KEY_GAP = 6;
-// Below this window height, full-size keys would leave no room for the canvas.
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 /** Returns the three columns of digits, with a key of the caller's on each side of 0. */
 export function createDigitColumns(
@@ -25,8 +24,7 @@ export function createDigitColumns(
 }
 
 export function Keypad({ columns }: { columns: readonly (readonly KeypadKey[])[] }): ReactElement {
-  const { height } = useWindowDimensions();
-  const keyHeight = height < MIN_FULL_SIZE_WINDOW_HEIGHT ? SIZES.touchTarget : SIZES.keypadKey;
+  const keyHeight = useIsShortWindow() ? SIZES.touchTarget : SIZES.keypadKey;
   return (
     <View style={styles.keypad}>
       {columns.map((keys, columnIndex) => (

@@ -21,7 +21,7 @@ export function KeypadDisplay({
   error,
 }: KeypadDisplayProps): ReactElement {
   return (
-    <View style={styles.display}>
+    <View>
       <AppText
         variant="caption"
         role={error === undefined ? undefined : 'alert'}
@@ -52,7 +52,6 @@ export function KeypadDisplay({
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 1, flexShrink: 1 },
   value: { minHeight: 40, flexDirection: 'row', alignItems: 'center' },
   text: { flexShrink: 1 },
   caret: { width: 2, height: 30, marginLeft: 2, backgroundColor: COLORS.selection },

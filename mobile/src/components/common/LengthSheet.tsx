@@ -2,6 +2,7 @@ import { formatLength, getDistanceUnit, MM_PER_METER, parseLengthMm } from '@lev
 import { type ReactElement, useState } from 'react';
 
 import { useUnits } from '../../services/hooks';
+import { PanelActions } from '../layout/PanelActions';
 import { Keypad } from './Keypad';
 import { KeypadDisplay } from './KeypadDisplay';
 import { createLengthKeys } from './lengthKeys';
@@ -47,29 +48,31 @@ export function LengthSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <KeypadDisplay
-        caption="Length"
-        text={text}
-        placeholder={initialMm === undefined ? undefined : formatMm(initialMm)}
-        unit={/^[\d.]+$/.test(text) ? getDistanceUnit(units) : undefined}
-        error={error}
-      />
-      <Keypad
-        columns={[
-          ...digitColumns,
-          [
-            backspaceKey,
-            {
-              label: 'Set',
-              icon: 'check',
-              variant: 'primary',
-              rowSpan: 3,
-              isDisabled: text === '',
-              onPress: submitLength,
-            },
-          ],
-        ]}
-      />
+      <PanelActions>
+        <KeypadDisplay
+          caption="Length"
+          text={text}
+          placeholder={initialMm === undefined ? undefined : formatMm(initialMm)}
+          unit={/^[\d.]+$/.test(text) ? getDistanceUnit(units) : undefined}
+          error={error}
+        />
+        <Keypad
+          columns={[
+            ...digitColumns,
+            [
+              backspaceKey,
+              {
+                label: 'Set',
+                icon: 'check',
+                variant: 'primary',
+                rowSpan: 3,
+                isDisabled: text === '',
+                onPress: submitLength,
+              },
+            ],
+          ]}
+        />
+      </PanelActions>
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { SectionTitle } from './SectionTitle';
-import { useIsInSheet } from './useIsInSheet';
+import { SheetPlacementContext } from './sheetContexts';
 
 interface RowGroupProps {
   title?: string;
@@ -12,7 +12,7 @@ interface RowGroupProps {
 
 /** A card of `ListRow`, `SwitchRow` or `OptionRow` elements. */
 export function RowGroup({ title, children }: RowGroupProps): ReactElement {
-  const isInSheet = useIsInSheet();
+  const isInSheet = use(SheetPlacementContext) !== undefined;
   return (
     <View style={styles.group}>
       {title !== undefined && <SectionTitle>{title}</SectionTitle>}

@@ -4,9 +4,20 @@ import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { AppText } from './AppText';
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
+interface SectionTitleProps {
+  /** Aligns the title with rows that are not in a card. */
+  isFlush?: boolean;
+  children: string;
+}
+
+export function SectionTitle({ isFlush = false, children }: SectionTitleProps): ReactElement {
   return (
-    <AppText role="heading" variant="label" color={COLORS.secondaryText} style={styles.title}>
+    <AppText
+      role="heading"
+      variant="label"
+      color={COLORS.secondaryText}
+      style={!isFlush && styles.title}
+    >
       {children}
     </AppText>
   );

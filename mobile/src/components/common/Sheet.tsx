@@ -1,20 +1,14 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useLatestCallback from 'use-latest-callback';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
 import { useBackButton } from '../layout/useBackButton';
 import { AppText } from './AppText';
+import { BottomSheetFrame } from './BottomSheetFrame';
 import { IconButton } from './IconButton';
-
-const MAX_WIDTH = 560;
+import { SidePanelTopContext } from './sheetContexts';
+import { SideSheetFrame } from './SideSheetFrame';
 
 interface SheetProps {
   title: string;
@@ -23,85 +17,45 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      accessibilityLabel="Dismiss"
-      style={[props.style, styles.backdrop]}
-    />
-  );
-}
-
-/** A modal bottom sheet that is open while it is mounted. It renders in the nearest `PortalProvider`. */
+/**
+ * A modal sheet that is open while it is mounted: in the screen's side panel if it has one, and
+ * otherwise at the bottom. It renders in the nearest `PortalProvider`.
+ */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  // BottomSheet keeps the callback that it had when its closing animation started.
-  const handleClose = useLatestCallback(onClose);
+  const panelTop = use(SidePanelTopContext);
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
+  const content = (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}
+        </View>
+        <IconButton icon="close" label="Close" color={COLORS.secondaryText} onPress={onClose} />
+      </View>
+      {children}
+    </>
+  );
   return (
     <Portal>
       <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          // An accessible container would hide its controls from VoiceOver.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          // Over-drag pads the sheet's bottom, and focusing a field can scroll that padding into view.
-          overDragResistanceFactor={0}
-          enableBlurKeyboardOnGesture
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + SPACING.xl}
-          backdropComponent={SheetBackdrop}
-          onClose={handleClose}
-          style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-          backgroundStyle={styles.background}
-          handleStyle={styles.handle}
-          handleIndicatorStyle={styles.handleIndicator}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-              <View style={styles.header}>
-                <View style={styles.titles}>
-                  <AppText role="heading" variant="title">
-                    {title}
-                  </AppText>
-                  {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}
-                </View>
-                <IconButton
-                  icon="close"
-                  label="Close"
-                  color={COLORS.secondaryText}
-                  onPress={onClose}
-                />
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        {panelTop === undefined ? (
+          <BottomSheetFrame onClose={onClose}>{content}</BottomSheetFrame>
+        ) : (
+          <SideSheetFrame panelTop={panelTop} onClose={onClose}>
+            {content}
+          </SideSheetFrame>
+        )}
       </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: COLORS.backdrop },
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: COLORS.surface,
-  },
-  handle: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
-  handleIndicator: { width: 36, backgroundColor: COLORS.disabled },
-  content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
   header: { marginRight: -SPACING.sm, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { COLORS, FONTS, SPACING, TEXT_STYLES } from '../../constants/theme';
 import { FieldFrame, type FieldTexts } from './FieldFrame';
-import { useIsInSheet } from './useIsInSheet';
+import { SheetPlacementContext } from './sheetContexts';
 
 interface TextFieldProps extends FieldTexts, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   value: string;
@@ -23,7 +23,7 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const Input = useIsInSheet() ? BottomSheetTextInput : TextInput;
+  const Input = use(SheetPlacementContext) === 'bottom' ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   // A sheet's portal delivers `value` one render late, which would move the caret to the end.
   const [draft, setDraft] = useState({ text: value, baseValue: value });

@@ -1,10 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { WorkspacePanel } from '../pages/workspace/WorkspacePanel';
-import { Screen } from './Screen';
-import type { ScreenHeaderProps } from './ScreenHeader';
-import { useIsWideLayout } from './useIsWideLayout';
+import { CanvasLayout } from './CanvasLayout';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface CanvasScreenProps extends ScreenHeaderProps {
   panel: ReactNode;
@@ -13,15 +10,9 @@ interface CanvasScreenProps extends ScreenHeaderProps {
 
 /** A canvas with its panel, outside the survey workspace. */
 export function CanvasScreen({ panel, children, ...headerProps }: CanvasScreenProps): ReactElement {
-  const isWideLayout = useIsWideLayout();
   return (
-    <Screen {...headerProps} isScrollable={false}>
-      <View style={[styles.body, isWideLayout && styles.row]}>
-        {children}
-        <WorkspacePanel>{panel}</WorkspacePanel>
-      </View>
-    </Screen>
+    <CanvasLayout header={<ScreenHeader {...headerProps} />} panel={panel}>
+      {children}
+    </CanvasLayout>
   );
 }
-
-const styles = StyleSheet.create({ body: { flex: 1 }, row: { flexDirection: 'row' } });

@@ -1,4 +1,4 @@
-import { formatGridProgress } from '@levelmark/core';
+import { canTakeReading, formatGridProgress } from '@levelmark/core';
 import { type ReactElement, useState } from 'react';
 
 import { useUnits } from '../../../services/hooks';
@@ -14,6 +14,7 @@ import { ProgressPanel } from './ProgressPanel';
 import { ReadingPanel } from './ReadingPanel';
 import { ReferencePanel } from './ReferencePanel';
 import { ReferencePlacementPanel } from './ReferencePlacementPanel';
+import type { SetupStep } from './SetupRows';
 import { SetupSheet } from './SetupSheet';
 import { useNodeSelection } from './useNodeSelection';
 
@@ -24,8 +25,9 @@ export function ElevationsMode(): ReactElement {
   const selection = useNodeSelection();
   const settings = useEntrySettings(survey);
   const [history] = useUndoHistory(survey.id);
-  const [isSetupOpen, setIsSetupOpen] = useState(false);
+  const [setupStep, setSetupStep] = useState<SetupStep>();
   const { selectedNode } = selection;
+  const isKeypadOpen = canTakeReading(survey, selectedNode);
   useWakeLock();
 
   const undoAndSelectNode = (): void => {
@@ -36,11 +38,10 @@ export function ElevationsMode(): ReactElement {
     selection.addNode({ nodeId, x, y });
   };
 
-  const openSetup = (): void => setIsSetupOpen(true);
+  const setupProps = { selection, settings, onStepChange: setSetupStep };
 
   const renderPanel = (): ReactElement => {
-    if (survey.referenceNodeId === undefined)
-      return <ReferencePlacementPanel selection={selection} settings={settings} />;
+    if (survey.referenceNodeId === undefined) return <ReferencePlacementPanel {...setupProps} />;
     if (!selectedNode) return <ProgressPanel selection={selection} />;
     if (selectedNode.nodeId === survey.referenceNodeId)
       return <ReferencePanel node={selectedNode} selection={selection} settings={settings} />;
@@ -52,6 +53,7 @@ export function ElevationsMode(): ReactElement {
       subtitle={formatGridProgress(selection.grid, units)}
       headerActions={<UndoButtons {...workspace} undoEdit={undoAndSelectNode} />}
       panel={renderPanel()}
+      isPanelTall={isKeypadOpen}
     >
       <ElevationsCanvas
         selection={selection}
@@ -61,9 +63,9 @@ export function ElevationsMode(): ReactElement {
               variant="floating"
               icon="tune-variant"
               label="Survey setup"
-              onPress={openSetup}
+              onPress={() => setSetupStep('menu')}
             />
-            {selectedNode && survey.referenceNodeId !== undefined && (
+            {isKeypadOpen && (
               <IconButton
                 variant="floating"
                 icon="keyboard-close-outline"
@@ -74,13 +76,7 @@ export function ElevationsMode(): ReactElement {
           </>
         }
       />
-      {isSetupOpen && (
-        <SetupSheet
-          selection={selection}
-          settings={settings}
-          onClose={() => setIsSetupOpen(false)}
-        />
-      )}
+      {setupStep && <SetupSheet step={setupStep} {...setupProps} />}
     </WorkspaceLayout>
   );
 }

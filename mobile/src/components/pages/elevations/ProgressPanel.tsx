@@ -5,10 +5,10 @@ import {
   groupForeignReadings,
 } from '@levelmark/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
+import { PanelActions } from '../../layout/PanelActions';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { ForeignReadingsNotice } from './ForeignReadingsNotice';
@@ -52,25 +52,17 @@ export function ProgressPanel({ selection }: { selection: NodeSelection }): Reac
           onMeasure={selection.addNode}
         />
       ))}
-      {countRemainingNodes(grid) > 0 ? (
-        <Button
-          label={hasReadings ? 'Continue readings' : 'Start readings'}
-          icon="dialpad"
-          style={styles.action}
-          onPress={() => selection.startRoute(referenceNodeId)}
-        />
-      ) : (
-        <Button
-          label="View topo"
-          icon="map-outline"
-          style={styles.action}
-          onPress={() => setMode('topo')}
-        />
-      )}
+      <PanelActions>
+        {countRemainingNodes(grid) > 0 ? (
+          <Button
+            label={hasReadings ? 'Continue readings' : 'Start readings'}
+            icon="dialpad"
+            onPress={() => selection.startRoute(referenceNodeId)}
+          />
+        ) : (
+          <Button label="View topo" icon="map-outline" onPress={() => setMode('topo')} />
+        )}
+      </PanelActions>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { marginTop: 'auto' },
-});

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
+import { PanelActions } from '../../layout/PanelActions';
 import { useBackButton } from '../../layout/useBackButton';
 import type { EntrySettings } from '../entry/useEntrySettings';
 import { useWorkspace } from '../workspace/useWorkspace';
@@ -71,7 +72,9 @@ export function ReferencePanel({ node, selection, settings }: ReferencePanelProp
           />
         )}
       </View>
-      <Button label="Done" onPress={selection.clearSelection} />
+      <PanelActions>
+        <Button label="Done" onPress={selection.clearSelection} />
+      </PanelActions>
       {isNoteOpen && (
         <ReferenceNoteSheet
           initialNote={survey.referenceNote}

@@ -4,21 +4,17 @@ import { View } from 'react-native';
 
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
-import type { EntrySettings } from '../entry/useEntrySettings';
+import { PanelActions } from '../../layout/PanelActions';
+import { PanelList } from '../../layout/PanelList';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { ReferenceNoteSheet } from './ReferenceNoteSheet';
-import type { NodeSelection } from './useNodeSelection';
-
-interface ReferencePlacementPanelProps {
-  selection: NodeSelection;
-  settings: EntrySettings;
-}
+import { SetupRows, type SetupRowsProps } from './SetupRows';
 
 /** The first step of a survey: choosing the node whose elevation is 0. */
-export function ReferencePlacementPanel({
-  selection,
-  settings,
-}: ReferencePlacementPanelProps): ReactElement {
+export function ReferencePlacementPanel(props: SetupRowsProps): ReactElement {
+  const { selection, settings } = props;
+  const isWideLayout = useIsWideLayout();
   const { content, saveEdit } = useWorkspace();
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const { selectedNode } = selection;
@@ -42,12 +38,19 @@ export function ReferencePlacementPanel({
           can find again.
         </AppText>
       </View>
-      <Button
-        label="Set reference here"
-        icon="target"
-        isDisabled={!selectedNode}
-        onPress={() => setIsNoteOpen(true)}
-      />
+      {isWideLayout && (
+        <PanelList title="Before you start">
+          <SetupRows {...props} />
+        </PanelList>
+      )}
+      <PanelActions>
+        <Button
+          label="Set reference here"
+          icon="target"
+          isDisabled={!selectedNode}
+          onPress={() => setIsNoteOpen(true)}
+        />
+      </PanelActions>
       {isNoteOpen && (
         <ReferenceNoteSheet
           initialNote={content.survey.referenceNote}

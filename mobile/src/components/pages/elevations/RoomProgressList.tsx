@@ -1,11 +1,11 @@
 import { groupBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { ListRow } from '../../common/ListRow';
+import { PanelList } from '../../layout/PanelList';
 import type { NodeSelection } from './useNodeSelection';
 
-/** Fills the free height of a tablet's panel. A row selects its room's next unmeasured node. */
+/** Lists the rooms in a tablet's panel. A row selects its room's next unmeasured node. */
 export function RoomProgressList({ selection }: { selection: NodeSelection }): ReactElement | null {
   const { route, elevationsByNodeId } = selection.grid;
   const nodes = route.filter((node) => node.isProposed || elevationsByNodeId.has(node.nodeId));
@@ -13,7 +13,7 @@ export function RoomProgressList({ selection }: { selection: NodeSelection }): R
   if (roomGroups.length < 2) return null;
 
   return (
-    <ScrollView nestedScrollEnabled style={styles.list}>
+    <PanelList>
       {roomGroups.map(([roomId, roomNodes]) => {
         const room = roomNodes[0]?.room;
         const remainingNodes = roomNodes.filter(({ nodeId }) => !elevationsByNodeId.has(nodeId));
@@ -29,11 +29,6 @@ export function RoomProgressList({ selection }: { selection: NodeSelection }): R
           />
         );
       })}
-    </ScrollView>
+    </PanelList>
   );
 }
-
-const styles = StyleSheet.create({
-  // A height of 0 keeps a long list from pushing the keypad out of the panel.
-  list: { height: 0, flexGrow: 1 },
-});

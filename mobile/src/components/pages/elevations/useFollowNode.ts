@@ -1,4 +1,5 @@
 import {
+  canTakeReading,
   convertToScreen,
   getBounds,
   getBoundsCenter,
@@ -14,19 +15,15 @@ import { useWorkspace } from '../workspace/useWorkspace';
 /** At this zoom every reading keeps its label, and every node is a full touch target. */
 const MIN_NODE_PITCH_PX = 48;
 /** Keeps the selected node clear of the canvas's sides, and of its hint and buttons. */
-const INSET_PX = { x: 36, y: 76 };
+const INSET_PX = { x: 80, y: 76 };
 
 /** Returns a function that brings a node into view, with as much of the house as fits around it. */
 export function useFollowNode(selectedNode: PlanNode | undefined): (node: Point) => void {
   const { content, canvas } = useWorkspace();
-  const { referenceNodeId, gridSpacingM } = content.survey;
+  const { gridSpacingM } = content.survey;
   const { viewport } = canvas;
-  const isKeypadOpen =
-    referenceNodeId !== undefined &&
-    selectedNode !== undefined &&
-    selectedNode.nodeId !== referenceNodeId;
   // On a phone, the canvas shrinks when the keypad opens below it.
-  const isHeightKnown = useIsWideLayout() || isKeypadOpen;
+  const isHeightKnown = useIsWideLayout() || canTakeReading(content.survey, selectedNode);
 
   return (node) => {
     const clearBounds = {

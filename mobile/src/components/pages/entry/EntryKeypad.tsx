@@ -15,6 +15,7 @@ import { useUnits } from '../../../services/hooks';
 import { createDigitColumns, Keypad, type KeypadKey } from '../../common/Keypad';
 import { KeypadButton } from '../../common/KeypadButton';
 import { KeypadDisplay } from '../../common/KeypadDisplay';
+import { PanelActions } from '../../layout/PanelActions';
 
 /** Returns the text for the user when `entryMm` is rejected. */
 export type SubmitEntry = (entryMm: number) => string | undefined;
@@ -108,7 +109,7 @@ export function EntryKeypad({
   ];
 
   return (
-    <View style={styles.keypad}>
+    <PanelActions>
       <View style={styles.displayRow}>
         <View style={styles.display}>
           <KeypadDisplay
@@ -144,13 +145,11 @@ export function EntryKeypad({
         </View>
       )}
       <Keypad columns={[...digitColumns, actionColumn]} />
-    </View>
+    </PanelActions>
   );
 }
 
 const styles = StyleSheet.create({
-  // In the side panel the keys stay at the bottom, whatever appears above them.
-  keypad: { marginTop: 'auto', gap: SPACING.sm },
   displayRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   display: { flex: 1 },
   accessory: { maxWidth: '50%', flexDirection: 'row' },

@@ -1,8 +1,9 @@
 import type { PinPhoto } from '@levelmark/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
+import { SheetPlacementContext } from '../../common/sheetContexts';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { PhotoTile } from './PhotoTile';
 
@@ -12,7 +13,8 @@ interface PhotoGridProps {
 }
 
 export function PhotoGrid({ photos, onOpenPhoto }: PhotoGridProps): ReactElement {
-  const width = useIsWideLayout() ? '25%' : '33.33%';
+  const isInSidePanel = use(SheetPlacementContext) === 'side';
+  const width = useIsWideLayout() && !isInSidePanel ? '25%' : '33.33%';
   return (
     <View style={styles.grid}>
       {photos.map(({ pin, media }, index) => (

@@ -1,11 +1,10 @@
 import { describeSelectedElement, filterItemsByKind, type SelectedElement } from '@levelmark/core';
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useCompanyData, useUnits } from '../../../services/hooks';
 import type { IconName } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
-import { SectionTitle } from '../../common/SectionTitle';
+import { PanelList } from '../../layout/PanelList';
 import { useWorkspace } from '../workspace/useWorkspace';
 import type { PlanEditor } from './usePlanEditor';
 
@@ -14,7 +13,8 @@ type MarkupElement = Extract<SelectedElement, { type: 'item' | 'pin' }>;
 /** Lists the cracks, pins, notes and rooms in a tablet's panel. It does not render again during a drag. */
 export const MarkupList = memo(function MarkupList({
   dispatch,
-}: Pick<PlanEditor, 'dispatch'>): ReactElement | null {
+  setSheetName,
+}: Pick<PlanEditor, 'dispatch' | 'setSheetName'>): ReactElement | null {
   const { plan, planItems, photoPins } = useWorkspace().content;
   const { symbols } = useCompanyData();
   const units = useUnits();
@@ -22,11 +22,12 @@ export const MarkupList = memo(function MarkupList({
   const renderRow = (element: MarkupElement, icon: IconName): ReactElement => {
     const { id } = element.type === 'item' ? element.item : element.pin;
     const { title, detail } = describeSelectedElement(element, plan, symbols, units);
-    const selectElement = (): void => {
+    const openDetails = (): void => {
       dispatch({ type: 'selectTool', tool: 'select' });
       dispatch({ type: 'select', selection: { type: element.type, id } });
+      setSheetName('details');
     };
-    return <ListRow key={id} icon={icon} title={title} subtitle={detail} onPress={selectElement} />;
+    return <ListRow key={id} icon={icon} title={title} subtitle={detail} onPress={openDetails} />;
   };
   const renderItemRows = (kind: 'crack' | 'note' | 'room', icon: IconName): ReactElement[] =>
     filterItemsByKind(planItems, kind).map((item) => renderRow({ type: 'item', item }, icon));
@@ -38,17 +39,5 @@ export const MarkupList = memo(function MarkupList({
     ...renderItemRows('room', 'floor-plan'),
   ];
   if (rows.length === 0) return null;
-  return (
-    <>
-      <SectionTitle>On this plan</SectionTitle>
-      <ScrollView nestedScrollEnabled style={styles.list}>
-        {rows}
-      </ScrollView>
-    </>
-  );
-});
-
-const styles = StyleSheet.create({
-  // A height of 0 makes the list scroll by itself, so the tools above it stay in view.
-  list: { height: 0, flexGrow: 1 },
+  return <PanelList title="On this plan">{rows}</PanelList>;
 });

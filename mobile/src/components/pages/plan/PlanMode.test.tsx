@@ -79,6 +79,21 @@ it('offers Scan with a depth sensor', async () => {
   expect(screen.getByRole('button', { name: 'Scan' })).toBeOnTheScreen();
 });
 
+it.each(['Discard', 'Close shape'])('erases the stored draft on %s', async (buttonName) => {
+  const adapters = createMemoryAdapters();
+  const listDraftKeys = async () =>
+    (await adapters.keyValueStore.getAllKeys()).filter((key) => key.includes('planDraft'));
+  await openEmptyPlan(adapters);
+  await tapPlan(0, 0);
+  await tapPlan(40, 0);
+  await tapPlan(40, 30);
+  expect(await listDraftKeys()).toHaveLength(1);
+
+  await pressButton(buttonName);
+
+  expect(await listDraftKeys()).toEqual([]);
+});
+
 it('renders no other item while one is dragged', async () => {
   await openSamplePlan();
   const pan = createGestureController('canvas-pan');

@@ -1,4 +1,5 @@
 import {
+  addDraftUndo,
   formatArea,
   formatCalendarDate,
   getPlanAreaM2,
@@ -9,14 +10,17 @@ import {
 import { type ReactElement, useState } from 'react';
 
 import { useUnits } from '../../../services/hooks';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
+import { UndoButtons } from '../workspace/UndoButtons';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { WorkspaceLayout } from '../workspace/WorkspaceLayout';
-import { DraftGuard } from './DraftGuard';
+import { DraftWallList } from './DraftWallList';
 import { EditorCanvas } from './EditorCanvas';
 import { PlanPanel } from './PlanPanel';
 import { PlanSheets } from './sheets/PlanSheets';
 import { usePlanEditor } from './usePlanEditor';
 import { usePlanFraming } from './usePlanFraming';
+import { useStoredDraft } from './useStoredDraft';
 import { WallKeypad } from './WallKeypad';
 
 function formatSubtitle({ survey, plan }: SurveyContent, units: UnitSystem): string {
@@ -27,10 +31,13 @@ function formatSubtitle({ survey, plan }: SurveyContent, units: UnitSystem): str
 }
 
 export function PlanMode(): ReactElement {
-  const { content } = useWorkspace();
+  const workspace = useWorkspace();
+  const { content } = workspace;
   const units = useUnits();
+  const isWideLayout = useIsWideLayout();
   const editor = usePlanEditor();
   usePlanFraming(editor);
+  useStoredDraft(editor);
 
   const [isTyping, setIsTyping] = useState(false);
   const { tool, draftPoints } = editor.state;
@@ -40,16 +47,22 @@ export function PlanMode(): ReactElement {
   if (isTyping && !canType) setIsTyping(false);
 
   const panel = isTyping ? (
-    <WallKeypad editor={editor} onHide={() => setIsTyping(false)} />
+    <>
+      {isWideLayout && <DraftWallList draftPoints={draftPoints} />}
+      <WallKeypad editor={editor} onHide={() => setIsTyping(false)} />
+    </>
   ) : (
     <PlanPanel editor={editor} onShowKeypad={() => setIsTyping(true)} />
   );
   return (
-    <DraftGuard editor={editor}>
-      <WorkspaceLayout subtitle={formatSubtitle(content, units)} panel={panel}>
-        <EditorCanvas editor={editor} isTyping={isTyping} />
-      </WorkspaceLayout>
+    <WorkspaceLayout
+      subtitle={formatSubtitle(content, units)}
+      headerActions={<UndoButtons {...addDraftUndo(workspace, editor.state, editor.dispatch)} />}
+      panel={panel}
+      isPanelTall={isTyping}
+    >
+      <EditorCanvas editor={editor} isTyping={isTyping} />
       <PlanSheets editor={editor} />
-    </DraftGuard>
+    </WorkspaceLayout>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../common/Button';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { ActionPanel } from './ActionPanel';
+import { DraftWallList } from './DraftWallList';
 import { MarkupList } from './MarkupList';
 import { PlanToolbar } from './PlanToolbar';
 import { SelectionPanel } from './SelectionPanel';
@@ -21,7 +22,7 @@ export function PlanPanel({
   editor: PlanEditor;
   onShowKeypad: () => void;
 }): ReactElement {
-  const { state, dispatch } = editor;
+  const { state, dispatch, setSheetName } = editor;
   const { content } = useWorkspace();
   const isWideLayout = useIsWideLayout();
   const { plan } = content;
@@ -38,13 +39,16 @@ export function PlanPanel({
       onPress: () => dispatch({ type: 'closeDraft' }),
     };
     return (
-      <ActionPanel
-        title={state.tool === 'room' ? 'New room' : 'New outline'}
-        detail={formatCount(state.draftPoints.length, 'corner')}
-        exitLabel="Discard"
-        onExit={() => dispatch({ type: 'discardDraft' })}
-        actions={plan.isScaled ? [typeAction, closeAction] : [closeAction]}
-      />
+      <>
+        <ActionPanel
+          title={state.tool === 'room' ? 'New room' : 'New outline'}
+          detail={formatCount(state.draftPoints.length, 'corner')}
+          exitLabel="Discard"
+          onExit={() => dispatch({ type: 'discardDraft' })}
+          actions={plan.isScaled ? [typeAction, closeAction] : [closeAction]}
+        />
+        {isWideLayout && plan.isScaled && <DraftWallList draftPoints={state.draftPoints} />}
+      </>
     );
   }
 
@@ -58,7 +62,7 @@ export function PlanPanel({
       )}
       {(isWideLayout || !element) && <PlanToolbar editor={editor} />}
       {element && <SelectionPanel editor={editor} element={element} />}
-      {isWideLayout && <MarkupList dispatch={dispatch} />}
+      {isWideLayout && <MarkupList dispatch={dispatch} setSheetName={setSheetName} />}
     </>
   );
 }

@@ -15,6 +15,7 @@ import { Keypad, type KeypadKey } from '../../common/Keypad';
 import { KeypadButton } from '../../common/KeypadButton';
 import { KeypadDisplay } from '../../common/KeypadDisplay';
 import { createLengthKeys } from '../../common/lengthKeys';
+import { PanelActions } from '../../layout/PanelActions';
 import { useBackButton } from '../../layout/useBackButton';
 import { useWorkspace } from '../workspace/useWorkspace';
 import type { PlanEditor } from './usePlanEditor';
@@ -62,7 +63,7 @@ export function WallKeypad({
   }));
 
   return (
-    <>
+    <PanelActions>
       <View style={styles.header}>
         <IconButton icon="chevron-down" label="Hide keypad" onPress={onHide} />
         <View style={styles.display}>
@@ -89,7 +90,7 @@ export function WallKeypad({
         />
       </View>
       <Keypad columns={[...digitColumns, directionKeys]} />
-    </>
+    </PanelActions>
   );
 }
 

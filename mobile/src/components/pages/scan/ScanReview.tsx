@@ -23,6 +23,7 @@ import { Figure, FigureRow } from '../../common/Figure';
 import { IconButton } from '../../common/IconButton';
 import { Notice } from '../../common/Notice';
 import { CanvasScreen } from '../../layout/CanvasScreen';
+import { PanelActions } from '../../layout/PanelActions';
 import type { ScanSession } from './useScanSession';
 
 interface ScanReviewProps {
@@ -66,16 +67,18 @@ export function ScanReview({
           message="The outline doesn’t follow the captured walls, shown in blue. Scan what’s missing, or start over."
         />
       )}
-      <Button
-        label={isReplacing ? 'Replace outline' : 'Use this outline'}
-        variant={isComplete ? 'primary' : 'outlined'}
-        onPress={() => (isComplete ? onAccept(edit) : setOpenSheet('accept'))}
-      />
-      <Button
-        label="Scan another room"
-        variant={isComplete ? 'outlined' : 'primary'}
-        onPress={session.startRoom}
-      />
+      <PanelActions>
+        <Button
+          label={isReplacing ? 'Replace outline' : 'Use this outline'}
+          variant={isComplete ? 'primary' : 'outlined'}
+          onPress={() => (isComplete ? onAccept(edit) : setOpenSheet('accept'))}
+        />
+        <Button
+          label="Scan another room"
+          variant={isComplete ? 'outlined' : 'primary'}
+          onPress={session.startRoom}
+        />
+      </PanelActions>
     </>
   );
 

@@ -104,6 +104,7 @@ export function TopoMode(): ReactElement {
   return (
     <WorkspaceLayout
       subtitle={formatSubtitle()}
+      isPanelTall={comparison !== undefined || sectionTool.isActive}
       headerActions={
         hasCanvas &&
         !isWideLayout && (
@@ -116,7 +117,7 @@ export function TopoMode(): ReactElement {
             {renderPanel()}
             {isWideLayout && (
               <>
-                <SectionTitle>Layers</SectionTitle>
+                <SectionTitle isFlush>Layers</SectionTitle>
                 <LayerSwitches />
               </>
             )}

@@ -10,6 +10,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../common/Button';
 import { LengthSheet } from '../../common/LengthSheet';
 import { SwitchRow } from '../../common/SwitchRow';
+import { PanelActions } from '../../layout/PanelActions';
 
 interface ScaleControlsProps {
   line: Segment;
@@ -37,11 +38,13 @@ export function ScaleControls({
         value={shouldStraighten}
         onValueChange={setShouldStraighten}
       />
-      <Button
-        label={isCalibrated ? 'Correct this distance' : 'Enter the distance'}
-        icon="ruler"
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <PanelActions>
+        <Button
+          label={isCalibrated ? 'Correct this distance' : 'Enter the distance'}
+          icon="ruler"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </PanelActions>
       {isSheetOpen && (
         <LengthSheet
           title="Distance between the points"

@@ -19,12 +19,16 @@ import { useUnits } from '../../../services/hooks';
 import { CanvasLayer } from '../../canvas/CanvasLayer';
 import { PlanCanvas } from '../../canvas/PlanCanvas';
 import { useCanvasController } from '../../canvas/useCanvasController';
+import type { SheetAction } from '../../common/ActionSheet';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { ListRow } from '../../common/ListRow';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { showErrorToast } from '../../common/toast';
 import { CanvasScreen } from '../../layout/CanvasScreen';
+import { PanelActions } from '../../layout/PanelActions';
+import { PanelList } from '../../layout/PanelList';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useSurveyEditor } from '../workspace/useSurveyEditor';
 import { AdjustControls } from './AdjustControls';
 import { ScaleControls } from './ScaleControls';
@@ -58,6 +62,8 @@ interface UnderlayEditorProps {
   savedUnderlay: Underlay;
   imageUri: string;
   isDrawingLocked: boolean;
+  /** Listed in a tablet's panel. A phone calls `onChooseSource` to show them. */
+  sourceActions: readonly SheetAction[];
   onChooseSource: () => void;
 }
 
@@ -66,11 +72,13 @@ export function UnderlayEditor({
   savedUnderlay,
   imageUri,
   isDrawingLocked,
+  sourceActions,
   onChooseSource,
 }: UnderlayEditorProps): ReactElement {
   const { plan } = content;
   const navigation = useNavigation();
   const units = useUnits();
+  const isWideLayout = useIsWideLayout();
   const { saveEdit } = useSurveyEditor(content);
   const [tool, setTool] = useState<'scale' | 'adjust'>('scale');
   const draft = useUnderlayDraft(savedUnderlay, (changed) =>
@@ -143,11 +151,20 @@ export function UnderlayEditor({
           ) : (
             <ListRow {...(underlay.isCalibrated ? SCALED_ROW : UNSCALED_ROW)} />
           )}
-          <Button
-            label={plan.outline.length > 0 ? 'Done' : traceLabel}
-            variant={underlay.isCalibrated ? 'primary' : 'outlined'}
-            onPress={() => navigation.goBack()}
-          />
+          {isWideLayout && (
+            <PanelList title="Replace the image">
+              {sourceActions.map((action) => (
+                <ListRow key={action.title} {...action} />
+              ))}
+            </PanelList>
+          )}
+          <PanelActions>
+            <Button
+              label={plan.outline.length > 0 ? 'Done' : traceLabel}
+              variant={underlay.isCalibrated ? 'primary' : 'outlined'}
+              onPress={() => navigation.goBack()}
+            />
+          </PanelActions>
         </>
       )}
     </>
@@ -158,7 +175,9 @@ export function UnderlayEditor({
       title="Underlay"
       subtitle={content.survey.areaName}
       headerActions={
-        <IconButton icon="dots-horizontal" label="Replace or remove" onPress={onChooseSource} />
+        !isWideLayout && (
+          <IconButton icon="dots-horizontal" label="Replace or remove" onPress={onChooseSource} />
+        )
       }
       panel={panel}
     >

@@ -8,9 +8,10 @@ import {
 } from '@levelmark/core';
 import { type ReactElement, useState } from 'react';
 
+import { ActionSheet } from '../../common/ActionSheet';
 import { useSurveyEditor } from '../workspace/useSurveyEditor';
 import { ImportStep } from './ImportStep';
-import { SourceSheet } from './SourceSheet';
+import { listSourceActions } from './sourceActions';
 import { UnderlayEditor } from './UnderlayEditor';
 import { UnderlayImageLoader } from './UnderlayImageLoader';
 import { useUnderlayImport } from './useUnderlayImport';
@@ -33,6 +34,10 @@ export function UnderlayPage({ content, projectContent }: UnderlayPageProps): Re
     saveEdit([media, attachUnderlay(plan, { mediaId, widthPx, heightPx })]);
   };
   const underlayImport = useUnderlayImport(survey.projectId, saveUnderlay);
+  const sourceActions = listSourceActions(
+    underlayImport.importFromSource,
+    underlay && (() => saveEdit([removeUnderlay(plan)])),
+  );
 
   return (
     <>
@@ -49,6 +54,7 @@ export function UnderlayPage({ content, projectContent }: UnderlayPageProps): Re
               savedUnderlay={underlay}
               imageUri={imageUri}
               isDrawingLocked={hasSeriesReadings(projectContent.surveys, survey)}
+              sourceActions={sourceActions}
               onChooseSource={openSheet}
             />
           )}
@@ -57,9 +63,9 @@ export function UnderlayPage({ content, projectContent }: UnderlayPageProps): Re
         <ImportStep underlayImport={underlayImport} onChooseSource={openSheet} />
       )}
       {isSheetOpen && (
-        <SourceSheet
-          onSelect={underlayImport.importFromSource}
-          onRemove={underlay && (() => saveEdit([removeUnderlay(plan)]))}
+        <ActionSheet
+          title={underlay ? 'Replace underlay' : 'Import a plan'}
+          actions={sourceActions}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -2,33 +2,29 @@ import {
   areDistancesAligned,
   describePositiveDirection,
   findStation,
-  LIMITS,
   listStationDistancesM,
-  MM_PER_METER,
   type WallProfileHistory,
 } from '@levelmark/core';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { EmptyState } from '../../common/EmptyState';
-import { IconButton } from '../../common/IconButton';
-import { LengthSheet } from '../../common/LengthSheet';
 import { ScrollContent } from '../../layout/ScrollContent';
 import { useBackButton } from '../../layout/useBackButton';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWakeLock } from '../entry/useWakeLock';
 import { useWorkspace } from '../workspace/useWorkspace';
+import { AddStationButton } from './AddStationButton';
 import { StationKeypad } from './StationKeypad';
-import { StationStrip } from './StationStrip';
-import { WallCard } from './WallCard';
+import { StationPicker } from './StationPicker';
 import { WallChart } from './WallChart';
+import { WallHeader } from './WallHeader';
 import { WallsLayout } from './WallsLayout';
-
-const MAX_WALL_HEIGHT_M = 12;
+import { WideProfileLayout } from './WideProfileLayout';
 
 interface StationEntryViewProps {
   history: WallProfileHistory;
@@ -39,18 +35,16 @@ export function StationEntryView({ history, onDone }: StationEntryViewProps): Re
   const { content, setMode } = useWorkspace();
   const units = useUnits();
   const isWideLayout = useIsWideLayout();
-  const { survey, plan } = content;
-  const { profile, wall } = history;
+  const { survey } = content;
+  const { profile } = history;
   const [selectedDistM, setSelectedDistM] = useState(() => {
     const proposedM = listStationDistancesM(history, survey.gridSpacingM, units);
     return proposedM.find((distM) => !findStation(profile, distM)) ?? proposedM[0] ?? 0;
   });
-  const [isAddOpen, setIsAddOpen] = useState(false);
   useWakeLock();
   useBackButton(onDone);
 
-  const isLevel = profile.profileType === 'level';
-  if (isLevel && survey.referenceNodeId === undefined) {
+  if (profile.profileType === 'level' && survey.referenceNodeId === undefined) {
     return (
       <WallsLayout>
         <EmptyState
@@ -66,7 +60,6 @@ export function StationEntryView({ history, onDone }: StationEntryViewProps): Re
   }
 
   const distancesM = listStationDistancesM(history, survey.gridSpacingM, units, [selectedDistM]);
-  const wallLengthM = wall && plan.isScaled ? wall.lengthM : LIMITS.planExtentM;
 
   const selectNextStation = (): void => {
     const nextDistM = distancesM.find((distM) => distM > selectedDistM);
@@ -74,59 +67,52 @@ export function StationEntryView({ history, onDone }: StationEntryViewProps): Re
     else setSelectedDistM(nextDistM);
   };
 
-  const addStation = (distanceMm: number): void => {
-    const addedM = distanceMm / MM_PER_METER;
+  const selectAddedStation = (addedM: number): void =>
     setSelectedDistM(distancesM.find((distM) => areDistancesAligned(distM, addedM)) ?? addedM);
-    setIsAddOpen(false);
-  };
 
+  const controls = (
+    <>
+      <WallHeader
+        history={history}
+        caption={describePositiveDirection(profile.profileType)}
+        stationDistanceM={selectedDistM}
+        action={{ label: 'Done', onPress: onDone }}
+      />
+      <StationPicker
+        profile={profile}
+        distancesM={distancesM}
+        selectedDistM={selectedDistM}
+        onSelect={setSelectedDistM}
+        addButton={<AddStationButton history={history} onAdd={selectAddedStation} />}
+      />
+    </>
+  );
+  const keypad = (
+    <StationKeypad profile={profile} distM={selectedDistM} onAdvance={selectNextStation} />
+  );
+
+  if (isWideLayout) {
+    return (
+      <WideProfileLayout history={history} stationDistanceM={selectedDistM}>
+        {controls}
+        {keypad}
+      </WideProfileLayout>
+    );
+  }
   return (
-    <WallsLayout
-      panel={
-        <StationKeypad profile={profile} distM={selectedDistM} onAdvance={selectNextStation} />
-      }
-    >
+    <WallsLayout panel={keypad} isPanelTall>
       <ScrollContent>
-        <WallCard
-          history={history}
-          caption={describePositiveDirection(profile.profileType)}
-          stationDistanceM={selectedDistM}
-          action={{ label: 'Done', onPress: onDone }}
-        />
-        <View style={styles.stations}>
-          <StationStrip
-            profile={profile}
-            distancesM={distancesM}
-            selectedDistM={selectedDistM}
-            onSelect={setSelectedDistM}
-          />
-          <IconButton
-            variant="floating"
-            icon="plus"
-            label="Add a station"
-            onPress={() => setIsAddOpen(true)}
-          />
-        </View>
+        {controls}
         {profile.stations.length > 0 && (
           <Card style={styles.chart}>
-            <WallChart history={history} isCompact={!isWideLayout} />
+            <WallChart history={history} isCompact />
           </Card>
         )}
       </ScrollContent>
-      {isAddOpen && (
-        <LengthSheet
-          title={isLevel ? 'Distance from station 0' : 'Height above the base'}
-          minMm={0}
-          maxMm={(isLevel ? wallLengthM : MAX_WALL_HEIGHT_M) * MM_PER_METER}
-          onSubmit={addStation}
-          onClose={() => setIsAddOpen(false)}
-        />
-      )}
     </WallsLayout>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { paddingVertical: SPACING.sm },
-  stations: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

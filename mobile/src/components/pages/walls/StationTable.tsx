@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, SIZES, SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
 import { AppText } from '../../common/AppText';
-import { Card } from '../../common/Card';
 
 interface StationTableProps {
   rows: readonly StationRow[];
@@ -25,7 +24,7 @@ export function StationTable({ rows, hasEarlierProfile }: StationTableProps): Re
   };
 
   return (
-    <Card style={styles.table}>
+    <View>
       <View style={styles.row}>
         <AppText variant="caption" style={styles.station}>
           Station
@@ -65,12 +64,11 @@ export function StationTable({ rows, hasEarlierProfile }: StationTableProps): Re
           )}
         </View>
       ))}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { paddingVertical: SPACING.xs, gap: 0 },
   row: { minHeight: SIZES.touchTarget - SPACING.xs, flexDirection: 'row', alignItems: 'center' },
   divided: { borderTopWidth: 1, borderTopColor: COLORS.divider },
   station: { flex: 1.2 },

@@ -1,10 +1,10 @@
 import { formatCalendarDate, formatCount } from '@levelmark/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { useWorkspace } from '../workspace/useWorkspace';
-import { WorkspaceLayout } from '../workspace/WorkspaceLayout';
+import { WorkspaceLayout, type WorkspaceLayoutProps } from '../workspace/WorkspaceLayout';
 
-export function WallsLayout(props: { panel?: ReactNode; children: ReactNode }): ReactElement {
+export function WallsLayout(props: Omit<WorkspaceLayoutProps, 'subtitle'>): ReactElement {
   const { survey, wallProfiles } = useWorkspace().content;
   return (
     <WorkspaceLayout

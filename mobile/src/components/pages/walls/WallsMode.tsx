@@ -5,6 +5,7 @@ import {
   listEarlierSurveys,
   listWallProfileHistories,
   type ProfileLocation,
+  type Wall,
 } from '@levelmark/core';
 import { type ReactElement, useState } from 'react';
 
@@ -19,15 +20,29 @@ export function WallsMode(): ReactElement {
   const [location, setLocation] = useState<ProfileLocation | undefined>(
     () => listWallProfileHistories(content, earlierSurveys)[0]?.profile,
   );
+  const [selectedWall, setSelectedWall] = useState<Wall>();
   const [isEntering, setIsEntering] = useState(false);
 
   const selectLocation = (nextLocation: ProfileLocation): void => {
+    setSelectedWall(undefined);
     setLocation(nextLocation);
     setIsEntering(!findMatchingProfile(content, nextLocation));
   };
 
+  const selectWall = (wall: Wall | undefined): void => {
+    setSelectedWall(wall);
+    setLocation(undefined);
+  };
+
   if (!location)
-    return <WallPickerView earlierSurveys={earlierSurveys} onSelect={selectLocation} />;
+    return (
+      <WallPickerView
+        earlierSurveys={earlierSurveys}
+        selectedWall={selectedWall}
+        onSelectWall={selectWall}
+        onSelectLocation={selectLocation}
+      />
+    );
 
   // A profile is saved with its first station, so that choosing a wall leaves no empty record.
   const profile =
@@ -37,7 +52,7 @@ export function WallsMode(): ReactElement {
   return (
     <WallProfileView
       history={history}
-      onChangeWall={() => setLocation(undefined)}
+      onChangeWall={selectWall}
       onEnterReadings={() => setIsEntering(true)}
     />
   );

@@ -19,6 +19,7 @@ import { Button } from '../../common/Button';
 import { LengthSheet } from '../../common/LengthSheet';
 import { Notice } from '../../common/Notice';
 import { showErrorToast } from '../../common/toast';
+import { PanelActions } from '../../layout/PanelActions';
 import { NoOutlineMode } from './NoOutlineMode';
 import { useWorkspace } from './useWorkspace';
 import { WorkspaceLayout } from './WorkspaceLayout';
@@ -58,7 +59,9 @@ export function UnscaledMode(): ReactElement {
             title="This plan is unscaled"
             message="Readings need true distances. Measure the marked wall first."
           />
-          <Button label="Enter its length" onPress={() => setIsSheetOpen(true)} />
+          <PanelActions>
+            <Button label="Enter its length" onPress={() => setIsSheetOpen(true)} />
+          </PanelActions>
         </>
       }
     >

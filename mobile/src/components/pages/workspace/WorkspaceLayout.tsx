@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../../constants/theme';
 import { SegmentedControl } from '../../common/SegmentedControl';
+import { CanvasLayout } from '../../layout/CanvasLayout';
 import { ScreenHeader } from '../../layout/ScreenHeader';
-import { useIsWideLayout } from '../../layout/useIsWideLayout';
+import { useIsShortWindow } from '../../layout/useIsShortWindow';
 import { UndoButtons } from './UndoButtons';
 import { useWorkspace } from './useWorkspace';
-import { WorkspacePanel } from './WorkspacePanel';
 
 const MODE_OPTIONS = [
   { value: 'plan', label: 'Plan' },
@@ -18,12 +18,14 @@ const MODE_OPTIONS = [
   { value: 'walls', label: 'Walls' },
 ] as const;
 
-interface WorkspaceLayoutProps {
+export interface WorkspaceLayoutProps {
   /** Defaults to the survey's date. */
   subtitle?: string;
   /** Defaults to Undo and Redo. */
   headerActions?: ReactNode;
   panel?: ReactNode;
+  /** A short window hides the mode switch above a tall panel, so the user must be able to close it. */
+  isPanelTall?: boolean;
   children: ReactNode;
 }
 
@@ -31,15 +33,16 @@ export function WorkspaceLayout({
   subtitle,
   headerActions,
   panel,
+  isPanelTall = false,
   children,
 }: WorkspaceLayoutProps): ReactElement {
   const navigation = useNavigation();
   const workspace = useWorkspace();
-  const isWideLayout = useIsWideLayout();
+  const isModeSwitchHidden = useIsShortWindow() && isPanelTall;
   const { id: surveyId, projectId, date } = workspace.content.survey;
 
-  return (
-    <View style={styles.fill}>
+  const header = (
+    <>
       <ScreenHeader
         title={workspace.projectContent.project.clientName}
         subtitle={subtitle ?? formatCalendarDate(date)}
@@ -49,24 +52,25 @@ export function WorkspaceLayout({
         }}
         headerActions={headerActions === undefined ? <UndoButtons {...workspace} /> : headerActions}
       />
-      <View style={styles.modes}>
-        <SegmentedControl
-          options={MODE_OPTIONS}
-          value={workspace.mode}
-          onChange={workspace.setMode}
-        />
-      </View>
-      <View style={[styles.fill, isWideLayout && styles.row]}>
-        <View style={styles.fill}>{children}</View>
-        {panel ? <WorkspacePanel>{panel}</WorkspacePanel> : null}
-      </View>
-    </View>
+      {!isModeSwitchHidden && (
+        <View style={styles.modes}>
+          <SegmentedControl
+            options={MODE_OPTIONS}
+            value={workspace.mode}
+            onChange={workspace.setMode}
+          />
+        </View>
+      )}
+    </>
+  );
+  return (
+    <CanvasLayout header={header} panel={panel}>
+      {children}
+    </CanvasLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  row: { flexDirection: 'row' },
   modes: {
     width: '100%',
     maxWidth: SIZES.contentMaxWidth,

@@ -5,6 +5,7 @@ import { useUnits } from '../../../../services/hooks';
 import { createDigitColumns, Keypad, type KeypadKey } from '../../../common/Keypad';
 import { KeypadDisplay } from '../../../common/KeypadDisplay';
 import { Sheet } from '../../../common/Sheet';
+import { PanelActions } from '../../../layout/PanelActions';
 
 const MAX_TEXT_LENGTH = 8;
 
@@ -65,13 +66,15 @@ export function CrackWidthSheet({ onSubmit, onClose }: CrackWidthSheetProps): Re
 
   return (
     <Sheet title="Crack width" onClose={onClose}>
-      <KeypadDisplay
-        caption="At its widest"
-        text={text}
-        unit={getElevationUnit(units)}
-        error={error}
-      />
-      <Keypad columns={[...digitColumns, actionKeys]} />
+      <PanelActions>
+        <KeypadDisplay
+          caption="At its widest"
+          text={text}
+          unit={getElevationUnit(units)}
+          error={error}
+        />
+        <Keypad columns={[...digitColumns, actionKeys]} />
+      </PanelActions>
     </Sheet>
   );
 }

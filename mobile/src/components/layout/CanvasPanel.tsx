@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../../constants/theme';
-import { useIsWideLayout } from '../../layout/useIsWideLayout';
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../constants/theme';
+import { useIsWideLayout } from './useIsWideLayout';
 
-/** Holds a mode's tools: below the canvas on a phone, beside it on a tablet. */
-export function WorkspacePanel({ children }: { children: ReactNode }): ReactElement {
+/** Holds a canvas's tools: below it on a phone, beside it on a tablet. */
+export function CanvasPanel({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   return (

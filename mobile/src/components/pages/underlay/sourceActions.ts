@@ -1,16 +1,11 @@
-import type { ReactElement } from 'react';
-
-import { ActionSheet, type SheetAction } from '../../common/ActionSheet';
+import type { SheetAction } from '../../common/ActionSheet';
 import type { UnderlaySource } from './useUnderlayImport';
 
-interface SourceSheetProps {
-  onSelect: (source: UnderlaySource) => void;
-  /** Set when the plan has an underlay. */
-  onRemove?: () => void;
-  onClose: () => void;
-}
-
-export function SourceSheet({ onSelect, onRemove, onClose }: SourceSheetProps): ReactElement {
+/** `onRemove` is set when the plan has an underlay. */
+export function listSourceActions(
+  onSelect: (source: UnderlaySource) => void,
+  onRemove: (() => void) | undefined,
+): SheetAction[] {
   const actions: SheetAction[] = [
     {
       icon: 'camera-outline',
@@ -39,11 +34,5 @@ export function SourceSheet({ onSelect, onRemove, onClose }: SourceSheetProps): 
       subtitle: 'What you traced stays',
       onPress: onRemove,
     });
-  return (
-    <ActionSheet
-      title={onRemove ? 'Replace underlay' : 'Import a plan'}
-      actions={actions}
-      onClose={onClose}
-    />
-  );
+  return actions;
 }

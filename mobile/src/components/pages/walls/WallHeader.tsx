@@ -7,9 +7,10 @@ import { useUnits } from '../../../services/hooks';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { WallThumbnail } from './WallThumbnail';
 
-interface WallCardProps {
+interface WallHeaderProps {
   history: WallProfileHistory;
   caption: string;
   /** The position to mark on the wall of a level profile. */
@@ -17,22 +18,20 @@ interface WallCardProps {
   action: { label: string; onPress: () => void };
 }
 
-export function WallCard({
+/** Names the profile. On a phone, where the plan is not in view, it also locates the wall. */
+export function WallHeader({
   history,
   caption,
   stationDistanceM,
   action,
-}: WallCardProps): ReactElement {
+}: WallHeaderProps): ReactElement {
   const units = useUnits();
+  const isWideLayout = useIsWideLayout();
   const { wallKey, distanceAlongWallM } = history.profile;
-  return (
-    <Card style={styles.card}>
-      <WallThumbnail
-        wallKey={wallKey}
-        distanceAlongWallM={distanceAlongWallM ?? stationDistanceM}
-      />
+  const content = (
+    <>
       <View style={styles.text}>
-        <AppText role="heading" variant="bodyStrong">
+        <AppText role="heading" variant="title">
           {formatWallName(history)}
         </AppText>
         <AppText variant="secondary" color={COLORS.text}>
@@ -41,12 +40,23 @@ export function WallCard({
         <AppText variant="caption">{caption}</AppText>
       </View>
       <Button variant="link" {...action} style={styles.action} />
+    </>
+  );
+  if (isWideLayout) return <View style={styles.row}>{content}</View>;
+  return (
+    <Card style={[styles.row, styles.card]}>
+      <WallThumbnail
+        wallKey={wallKey}
+        distanceAlongWallM={distanceAlongWallM ?? stationDistanceM}
+      />
+      {content}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md, flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { padding: SPACING.md },
   text: { flex: 1 },
   action: { maxWidth: '33%' },
 });
