@@ -1,6 +1,12 @@
 import { createElevationScale } from '../topo/colorScale';
 import { compareSurveys, type SurveyComparison } from '../topo/comparison';
-import { buildSurveyTopo, createTopo, type Topo, type TopoSettings } from '../topo/surveyTopo';
+import {
+  buildSurveyTopoInput,
+  canBuildMap,
+  createTopo,
+  type Topo,
+  type TopoSettings,
+} from '../topo/surveyTopo';
 import type { ReportSeries } from './choices';
 import type { ReportContext } from './reportContext';
 
@@ -13,14 +19,12 @@ export interface ReportTopos {
 
 /** The maps of a series share one scale, so that a colour means the same on each page. */
 function buildSeriesTopos({ latest, earlier }: ReportSeries, settings: TopoSettings): Topo[] {
-  const topos = [latest, ...earlier]
-    .map((content) => buildSurveyTopo(content, settings))
-    .filter(({ map }) => map !== undefined);
-  const valuesMm = topos.flatMap(({ points }) => points.map(({ valueMm }) => valueMm));
+  const inputs = [latest, ...earlier]
+    .map((content) => buildSurveyTopoInput(content, settings))
+    .filter(canBuildMap);
+  const valuesMm = inputs.flatMap(({ points }) => points.map(({ valueMm }) => valueMm));
   const scale = createElevationScale(valuesMm, settings.contourIntervalMm);
-  return topos.map((topo) =>
-    topo.scale.limitMm === scale.limitMm ? topo : createTopo({ ...topo, scale }),
-  );
+  return inputs.map((input) => createTopo({ ...input, scale }));
 }
 
 export function buildReportTopos({ allSeries, sections, company }: ReportContext): ReportTopos {

@@ -1,4 +1,4 @@
-import { maxBy, minBy } from 'es-toolkit';
+import { maxBy, minBy, once } from 'es-toolkit';
 
 import { computeElevations, type NodeElevation } from '../elevations/computeElevations';
 import { listExcludedRooms } from '../plan/drawing';
@@ -27,8 +27,15 @@ interface TopoInput {
 export interface Topo extends TopoInput {
   high: NodeElevation | undefined;
   low: NodeElevation | undefined;
-  /** Undefined without an outline, or with too few `points`. */
-  map: TopoMap | undefined;
+  /**
+   * Undefined unless `canBuildMap`. It is built on first access, which includes a spread,
+   * because a comparison has three maps and shows one.
+   */
+  readonly map: TopoMap | undefined;
+}
+
+export function canBuildMap({ content, points }: TopoInput): boolean {
+  return content.plan.outline.length > 0 && points.length >= MIN_TOPO_READING_COUNT;
 }
 
 export function createTopo(input: TopoInput): Topo {
@@ -40,12 +47,14 @@ export function createTopo(input: TopoInput): Topo {
     contourIntervalMm: scale.intervalMm,
     scale,
   };
-  const hasMap = mapInput.outline.length > 0 && points.length >= MIN_TOPO_READING_COUNT;
+  const getMap = once(() => (canBuildMap(input) ? buildTopoMap(mapInput) : undefined));
   return {
     ...input,
     high: maxBy(points, ({ valueMm }) => valueMm),
     low: minBy(points, ({ valueMm }) => valueMm),
-    map: hasMap ? buildTopoMap(mapInput) : undefined,
+    get map() {
+      return getMap();
+    },
   };
 }
 
@@ -56,16 +65,20 @@ export function findReference(
   return elevations.find(({ nodeId }) => nodeId === survey.referenceNodeId);
 }
 
-export function buildSurveyTopo(content: SurveyContent, settings: TopoSettings): Topo {
+export function buildSurveyTopoInput(content: SurveyContent, settings: TopoSettings): TopoInput {
   const elevations = computeElevations(content);
   const points = elevations.filter(({ isExcluded }) => !isExcluded);
   const valuesMm = points.map(({ valueMm }) => valueMm);
-  return createTopo({
+  return {
     kind: 'elevation',
     content,
     points,
     excludedRooms: listExcludedRooms(content),
     reference: findReference(content, elevations),
     scale: createElevationScale(valuesMm, settings.contourIntervalMm),
-  });
+  };
+}
+
+export function buildSurveyTopo(content: SurveyContent, settings: TopoSettings): Topo {
+  return createTopo(buildSurveyTopoInput(content, settings));
 }
