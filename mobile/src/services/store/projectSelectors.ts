@@ -1,11 +1,5 @@
-import {
-  compareSurveysByDate,
-  filterRecordsByType,
-  type Project,
-  type Survey,
-} from '@levelmark/core';
+import { compareSurveysByDate, type Project, type Survey } from '@levelmark/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { groupBy } from 'es-toolkit';
 
 import type { ReplicaState } from './createReplicaStore';
 import { isProjectDeleted, type ProjectSyncState, type RecordEntry } from './entry';
@@ -28,34 +22,26 @@ export interface IndexedProject {
   changedAt: number;
 }
 
-/** Returns the same array for the same items. */
-const internList = weakMapMemoize(<Item>(...items: Item[]): Item[] => items);
-
 const indexProjects = weakMapMemoize((partition: Partition) => {
   const entries = Object.values(partition);
-  const allSurveys = filterRecordsByType(
-    entries.map(({ record }) => record),
-    'survey',
-  );
-  const surveysByProjectId = groupBy(
-    allSurveys.filter(({ deleted }) => !deleted),
-    ({ projectId }) => projectId,
-  );
   const projects = new Map<string, IndexedProject>();
   for (const entry of entries) {
     const project = entry.record;
     if (project.recordType !== 'project') continue;
-    const surveys = internList(
-      ...(surveysByProjectId[project.id] ?? []).sort(compareSurveysByDate),
-    );
-    const changedAt = Math.max(project.updatedAt, ...surveys.map(({ updatedAt }) => updatedAt));
     projects.set(project.id, {
       entry,
       project,
-      surveys,
-      changedAt,
+      surveys: [],
+      changedAt: project.updatedAt,
       isDeleted: isProjectDeleted(entry),
     });
+  }
+  for (const { record } of entries) {
+    if (record.recordType !== 'survey' || record.deleted) continue;
+    const indexed = projects.get(record.projectId);
+    if (!indexed) continue;
+    indexed.surveys = [...indexed.surveys, record].sort(compareSurveysByDate);
+    indexed.changedAt = Math.max(indexed.changedAt, record.updatedAt);
   }
   return projects;
 });
@@ -87,27 +73,26 @@ export function selectIsOnDevice(state: ReplicaState, projectId: string): boolea
   return entry !== undefined && !entry.server && !entry.pending?.isResend;
 }
 
-const createSummary = weakMapMemoize(
-  (project: Project, surveys: Survey[], syncState: ProjectSyncState): ProjectSummary => ({
-    project,
-    surveys,
-    syncState,
-  }),
-);
-
-export const selectProjectSummaries = createSelector(
-  [
-    selectIndexedProjects,
-    selectProjectSyncStates,
-    (state: ReplicaState) => state.checkpoint.changeTimes,
-  ],
-  (projects, syncStates, changeTimes) =>
+/** Separate from the sync states, which change with every edit and every push. */
+const selectProjectsByChangeTime = createSelector(
+  [selectIndexedProjects, (state: ReplicaState) => state.checkpoint.changeTimes],
+  (projects, changeTimes) =>
     projects
       .filter(({ isDeleted }) => !isDeleted)
       .map(({ project, surveys, changedAt }) => ({
-        summary: createSummary(project, surveys, syncStates[project.id] ?? 'synced'),
+        project,
+        surveys,
         changedAt: Math.max(changedAt, changeTimes[project.id] ?? 0),
       }))
-      .sort((first, second) => second.changedAt - first.changedAt)
-      .map(({ summary }) => summary),
+      .sort((first, second) => second.changedAt - first.changedAt),
+);
+
+export const selectProjectSummaries = createSelector(
+  [selectProjectsByChangeTime, selectProjectSyncStates],
+  (projects, syncStates) =>
+    projects.map(({ project, surveys }): ProjectSummary => ({
+      project,
+      surveys,
+      syncState: syncStates[project.id] ?? 'synced',
+    })),
 );
