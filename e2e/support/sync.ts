@@ -3,7 +3,8 @@ import { ACCOUNTS } from '@levelmark/dev/accounts';
 import { signIn } from '@levelmark/dev/testing/apiClient';
 import type { Page } from '@playwright/test';
 
-import { fillField, getButton, openProject, selectTab, tapButton } from './app';
+import { fillField, getButton, openLatestSurvey, openProject, selectTab, tapButton } from './app';
+import { clickDialogButton, pullSampleSurvey, pushSampleEdit } from './site';
 
 /** Edits a project through the API, as the office member. */
 export async function editProjectRemotely(
@@ -20,6 +21,24 @@ export async function editProjectRemotely(
   await office.push([{ ...stored.record, ...fields, updatedAt: Date.now() }], stored.version);
 }
 
+/** Changes a reading of the sample house's latest survey through the API, as the office member. */
+export async function editReadingRemotely(apiUrl: string): Promise<void> {
+  const office = await signIn(apiUrl, ACCOUNTS.office);
+  const [reading] = (await pullSampleSurvey(office)).readings;
+  if (!reading) throw new Error('The latest survey of the sample house has no reading');
+  await pushSampleEdit(office, { ...reading, valueMm: reading.valueMm + 1 });
+}
+
+/** Deletes the sample house's latest survey. Starts and ends on the Projects list. */
+export async function deleteLatestSurvey(page: Page): Promise<void> {
+  await openProject(page);
+  await openLatestSurvey(page, 'Elevations');
+  await tapButton(page, /^Survey details/);
+  await tapButton(page, /^Delete survey/);
+  await clickDialogButton(page, 'Delete survey');
+  await leaveProject(page);
+}
+
 /** Starts and ends on the Projects list. */
 export async function editProjectNotes(
   page: Page,
@@ -31,6 +50,10 @@ export async function editProjectNotes(
   await tapButton(page, 'Edit project');
   await fillField(page, 'Notes', notes);
   await tapButton(page, 'Save');
+  await leaveProject(page);
+}
+
+async function leaveProject(page: Page): Promise<void> {
   await getButton(page, 'Project actions').waitFor();
   // A wide layout shows the project beside the list.
   if (await getButton(page, 'Back').isVisible()) await tapButton(page, 'Back');

@@ -75,6 +75,18 @@ test('restores a deleted project', async ({ page }) => {
   await expect(page.getByText('No deleted projects')).toBeVisible();
 });
 
+test('keeps a project that a phone changed after the table was loaded', async ({
+  page,
+  server,
+}) => {
+  await chooseAction(page, 'Sample Residence', 'Delete');
+  const phone = await signIn(server.url, ACCOUNTS.field);
+  const { readings } = await pullSampleSurvey(phone);
+  await pushSampleEdit(phone, { ...readings[0], valueMm: 99 });
+  await clickDialogButton(page, 'Delete');
+  await expect(page.getByRole('row', { name: 'Sample Residence' })).toContainText('Conflict');
+});
+
 test('restores a deleted survey with its readings', async ({ page, server }) => {
   const phone = await signIn(server.url, ACCOUNTS.field);
   const { survey, readings } = await pullSampleSurvey(phone);

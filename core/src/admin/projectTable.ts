@@ -21,6 +21,8 @@ const projectTableRowSchema = z.object({
   project: projectSchema,
   /** The `baseVersion` for an edit of `project`. */
   version: z.int(),
+  /** The company's highest record version when the row was read, for a deletion's `seenVersions`. */
+  cursor: z.int(),
   lastSurveyDate: calendarDateSchema.nullable(),
   surveyCount: z.int(),
 });

@@ -7,6 +7,9 @@ import { LIMITS } from './limits';
 
 const versionSchema = z.int().nonnegative();
 
+const seenVersionsSchema = z.object({ index: versionSchema, content: versionSchema });
+export type SeenVersions = z.infer<typeof seenVersionsSchema>;
+
 const changeSchema = z.object({
   /** A repeated `changeId` gets its first result. */
   changeId: idSchema,
@@ -16,6 +19,11 @@ const changeSchema = z.object({
   record: z.unknown(),
   /** Only a change with this flag undeletes a project. */
   isRestore: z.boolean().optional(),
+  /**
+   * On the deletion of a project or survey: the index cursor and the project's content cursor at
+   * the time of the deletion. It loses to another member's work that has a later version.
+   */
+  seenVersions: seenVersionsSchema.optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
 

@@ -44,3 +44,8 @@ test('lists no difference for the number of a crack', () => {
   const crack = later.planItems.find(({ kind }) => kind === 'crack');
   expect(describeConflict(crack, { ...crack, label: 'C99' }, context).differences).toEqual([]);
 });
+
+test('names the deletion of a survey that lost', () => {
+  const { title } = describeConflict(later.survey, { ...later.survey, deleted: true }, context);
+  expect(title).toBe('Survey not deleted');
+});

@@ -1,11 +1,11 @@
-import { union } from 'es-toolkit';
+import { capitalize, union } from 'es-toolkit';
 
 import { listSurveyNodes } from '../elevations/surveyNodes';
 import { listWalls } from '../geometry/walls';
 import { mergePinPhotos } from '../photos/pinPhotos';
 import { getSurveyId, type SurveyContent } from '../records/content';
 import type { PlanItem } from '../records/planItem';
-import type { SyncedRecord } from '../records/syncedRecord';
+import { isIndexRecord, type SyncedRecord } from '../records/syncedRecord';
 import { formatSurveyLabel } from '../report/reportContext';
 import { type DescriptionContext, listRecordFields } from './recordFields';
 
@@ -35,6 +35,8 @@ export interface ConflictDescription {
   title: string;
   /** The survey that the record belongs to. */
   subtitle?: string;
+  /** What happened, when one version deletes a whole project or survey. */
+  explanation?: string;
   differences: FieldDifference[];
 }
 
@@ -76,6 +78,24 @@ export function formatRecordName(
   }
 }
 
+function describeDeletion(
+  current: SyncedRecord,
+  copy: SyncedRecord,
+): Pick<ConflictDescription, 'title' | 'explanation'> | undefined {
+  if (!isIndexRecord(current) || current.deleted === copy.deleted) return undefined;
+  const noun = current.recordType;
+  if (current.deleted) {
+    return {
+      title: `Deleted ${noun}`,
+      explanation: `This ${noun} was deleted while someone worked on it. The other version brings it back with that work.`,
+    };
+  }
+  return {
+    title: `${capitalize(noun)} not deleted`,
+    explanation: `This ${noun} was kept because it has work that the person deleting it had not seen.`,
+  };
+}
+
 /** Lists the fields in which a conflict `copy` differs from the `current` record. */
 export function describeConflict(
   current: SyncedRecord,
@@ -108,5 +128,6 @@ export function describeConflict(
     title: formatRecordName(current, context.content.surveys),
     subtitle: survey && formatSurveyLabel(survey),
     differences,
+    ...describeDeletion(current, copy),
   };
 }

@@ -7,3 +7,4 @@ export * from './resolvePush';
 export { getVersionedRecord, type PushContext, type ServerRecord } from './serverRecord';
 export { getSurveyUsage, type SurveyUsage } from './surveyLimits';
 export { hasEqualEditableFields } from './serverFields';
+export { isIndexTombstone, isPartOf } from './unseenWork';

@@ -4,6 +4,9 @@ import { hasEqualContentExceptNumber } from './itemNumbers';
 import { findProjectRejection, findRecordRejection } from './rejections';
 import { applyServerFields } from './serverFields';
 import type { ChangeRejection, PushContext, ServerRecord } from './serverRecord';
+import { isIndexTombstone, isPartOf, isUnseenWork } from './unseenWork';
+
+export type ValidChange = Change & { record: SyncedRecord };
 
 /** What the server does with a change. A `loser` makes the result a conflict. */
 type Resolution =
@@ -39,13 +42,25 @@ function resolveRestore(
     : { action: 'write', winner: incoming };
 }
 
-/** Decides one valid `change`, given the `stored` record of its id and its stored `project`. */
+function deletesUnseenWork(
+  { record, seenVersions }: ValidChange,
+  recordsById: ReadonlyMap<string, ServerRecord>,
+  memberId: string,
+): boolean {
+  if (!seenVersions || !isIndexTombstone(record)) return false;
+  return [...recordsById.values()].some(
+    (stored) => isPartOf(stored.record, record) && isUnseenWork(stored, seenVersions, memberId),
+  );
+}
+
+/** Decides one `change`, given the stored records by id. */
 export function resolveChange(
-  change: Change & { record: SyncedRecord },
-  stored: ServerRecord | undefined,
-  project: SyncedRecord | undefined,
+  change: ValidChange,
+  recordsById: ReadonlyMap<string, ServerRecord>,
   context: PushContext,
 ): Resolution {
+  const stored = recordsById.get(change.record.id);
+  const project = recordsById.get(change.record.projectId)?.record;
   const record = applyServerFields(change.record, stored?.record, context);
   const incoming = { record, updatedBy: context.memberId };
   const recordRejection = findRecordRejection(record, stored?.record);
@@ -65,5 +80,8 @@ export function resolveChange(
   const projectRejection = findProjectRejection(record, project);
   if (projectRejection) return { action: 'reject', rejection: projectRejection };
   if (!stored) return { action: 'write', winner: incoming };
+  if (!stored.record.deleted && deletesUnseenWork(change, recordsById, context.memberId)) {
+    return { action: 'keep', current: stored, loser: incoming };
+  }
   return resolveConflict(incoming, change.baseVersion, stored);
 }

@@ -2,7 +2,7 @@ import type { AuthoredRecord, Change, ChangeResult } from '../api/sync';
 import { type SyncedRecord, syncedRecordSchema } from '../records/syncedRecord';
 import { assignItemNumber, isNumberedItem, keepItemNumber } from './itemNumbers';
 import { describeInvalidRecord } from './rejections';
-import { resolveChange } from './resolveChange';
+import { resolveChange, type ValidChange } from './resolveChange';
 import {
   type ChangeRejection,
   getVersionedRecord,
@@ -17,8 +17,6 @@ import {
   type SurveyUsage,
 } from './surveyLimits';
 
-type ValidChange = Change & { record: SyncedRecord };
-
 export type ParsedChange = ValidChange | { changeId: string; rejection: ChangeRejection };
 
 /** The part of a company's data that a push depends on. */
@@ -27,7 +25,7 @@ export interface PushSnapshot {
   version: number;
   /**
    * At least the changed records and their projects. A changed crack or pin also needs its
-   * project's surveys, cracks and pins.
+   * project's surveys, cracks and pins, and a deletion its project's records after `seenVersions`.
    */
   records: readonly ServerRecord[];
   /** At least the earlier results of the pushed `changeId`s. */
@@ -94,8 +92,7 @@ function applyChange(change: ParsedChange, state: PushState, context: PushContex
 
   const { record } = change;
   const stored = state.recordsById.get(record.id);
-  const project = state.recordsById.get(record.projectId)?.record;
-  const resolution = resolveChange(change, stored, project, context);
+  const resolution = resolveChange(change, state.recordsById, context);
   if (resolution.action === 'reject') {
     return { status: 'rejected', changeId, ...resolution.rejection };
   }

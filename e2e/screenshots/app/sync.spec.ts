@@ -1,8 +1,15 @@
 import { purgeExpiredProjects } from '@levelmark/server/projects/purge';
 
-import { getVisibleText, tapButton } from '../../support/app';
+import { getVisibleText, openProject, selectTab, tapButton } from '../../support/app';
 import { test } from '../../support/fixtures';
-import { editProjectNotes, editProjectRemotely, goOffline, openSetting } from '../../support/sync';
+import {
+  deleteLatestSurvey,
+  editProjectNotes,
+  editProjectRemotely,
+  editReadingRemotely,
+  goOffline,
+  openSetting,
+} from '../../support/sync';
 
 const NOTES = 'Side gate code 4417. Dog in the yard.';
 
@@ -55,4 +62,18 @@ test('conflicts and deleted projects', async ({ page, context, server, saveScree
   await tapButton(page, 'Back');
   await tapButton(page, /^Recently deleted/);
   await saveScreenshot('recently-deleted');
+});
+
+test('a deleted survey', async ({ page, context, server, saveScreenshot }) => {
+  await goOffline(page);
+  await deleteLatestSurvey(page);
+  await openSetting(page, /^Recently deleted/);
+  await saveScreenshot('recently-deleted-survey');
+  await tapButton(page, 'Back');
+  await selectTab(page, 'Projects');
+  await editReadingRemotely(server.url);
+  await context.setOffline(false);
+  await openProject(page);
+  await tapButton(page, 'Review');
+  await saveScreenshot('conflicts-survey-not-deleted');
 });

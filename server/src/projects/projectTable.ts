@@ -6,6 +6,7 @@ import {
 } from '@levelmark/core';
 import { and, asc, desc, eq, gt, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
+import { companies } from '../company/schema';
 import type { ServerDependencies } from '../dependencies';
 import { records } from '../sync/schema';
 import { getPurgeCutoff } from './purge';
@@ -48,11 +49,13 @@ export async function loadProjectTable(
     .select({
       project: sql<Project>`${records.record}`,
       version: records.version,
+      cursor: companies.recordVersion,
       lastSurveyDate: summaries.lastSurveyDate,
       surveyCount: summaries.surveyCount,
     })
     .from(summaries)
     .innerJoin(records, and(eq(records.companyId, companyId), eq(records.id, summaries.projectId)))
+    .innerJoin(companies, eq(companies.id, companyId))
     .where(and(eq(summaries.companyId, companyId), inArray(summaries.projectId, pageIds)))
     .orderBy(...order);
   return { rows, totalCount: await database.$count(summaries, filter) };

@@ -8,11 +8,11 @@ import {
   type SurveyUsage,
   type SyncedRecord,
 } from '@levelmark/core';
-import { and, eq, inArray, sum } from 'drizzle-orm';
+import { and, eq, gt, inArray, not, or, sum } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 
 import { findChangeResults } from './changeResults';
-import { findRecords, SERVER_RECORD_COLUMNS } from './recordQueries';
+import { findRecords, isInProject, SERVER_RECORD_COLUMNS } from './recordQueries';
 import type { RecordLock } from './recordWrites';
 import { records } from './schema';
 
@@ -44,6 +44,31 @@ async function loadNumberingRecords(
     );
 }
 
+/** Loads the records that the deletions among `changes` were made without. */
+async function loadUnseenRecords(
+  lock: RecordLock,
+  changes: ParsedChange[],
+): Promise<ServerRecord[]> {
+  const conditions = compact(
+    filterValidChanges(changes).map(
+      ({ record, seenVersions }) =>
+        seenVersions &&
+        and(
+          isInProject(lock.companyId, record.projectId),
+          or(
+            and(records.isIndexRecord, gt(records.version, seenVersions.index)),
+            and(not(records.isIndexRecord), gt(records.version, seenVersions.content)),
+          ),
+        ),
+    ),
+  );
+  if (conditions.length === 0) return [];
+  return lock.transaction
+    .select(SERVER_RECORD_COLUMNS)
+    .from(records)
+    .where(or(...conditions));
+}
+
 export async function loadPushSnapshot(
   lock: RecordLock,
   changes: ParsedChange[],
@@ -58,6 +83,7 @@ export async function loadPushSnapshot(
     records: [
       ...(await findRecords(transaction, companyId, recordIds)),
       ...(await loadNumberingRecords(lock, pushedRecords)),
+      ...(await loadUnseenRecords(lock, changes)),
     ],
     results: await findChangeResults(transaction, companyId, changeIds),
     usages: await loadSurveyUsages(lock, surveyIds),

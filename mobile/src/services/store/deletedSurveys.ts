@@ -1,7 +1,8 @@
-import type { VersionedRecord } from '@levelmark/core';
+import { getSurveyId, type SyncedRecord, type VersionedRecord } from '@levelmark/core';
+import { compact } from 'es-toolkit';
 
-import { isUnsent } from './entry';
-import { findEntry, type RecordsState } from './partitions';
+import { isUnsent, type RecordEntry } from './entry';
+import { findEntry, getIndexPartitionName, type RecordsState } from './partitions';
 import { updateExistingEntries } from './updateEntries';
 
 /** Lists the survey tombstones among `received` whose content has an unsent edit in `state`. */
@@ -17,13 +18,25 @@ export function listDeletionsWithUnsentWork(
   });
 }
 
+/** Lists the surveys that a pull deleted before `edits` to their content, such as a photo import, were saved. */
+export function listEditedDeletedSurveys(
+  { index }: RecordsState,
+  edits: readonly { record: SyncedRecord }[],
+): RecordEntry[] {
+  const surveyEntries = edits.map(({ record }) => {
+    const surveyId = getSurveyId(record);
+    return surveyId && index[getIndexPartitionName(record.projectId)]?.[surveyId];
+  });
+  return compact(surveyEntries).filter(({ record, pending }) => record.deleted && !pending);
+}
+
 /**
  * The server accepts content in a deleted survey, where no screen shows it. An undeleted conflict
  * copy of the survey flags the project, and restoring that copy shows the content again.
  */
 export function addUndeletedCopies(
   state: RecordsState,
-  deletions: readonly VersionedRecord[],
+  deletions: readonly { record: SyncedRecord }[],
 ): RecordsState {
   return updateExistingEntries(state, deletions, (entry) => {
     const { record, conflictCopies = [] } = entry;

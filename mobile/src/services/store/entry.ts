@@ -1,4 +1,10 @@
-import type { AuthoredRecord, RejectionCode, SyncedRecord, VersionedRecord } from '@levelmark/core';
+import type {
+  AuthoredRecord,
+  RejectionCode,
+  SeenVersions,
+  SyncedRecord,
+  VersionedRecord,
+} from '@levelmark/core';
 
 /** The first attempt and 3 retries. */
 const MAX_UPLOAD_ATTEMPT_COUNT = 4;
@@ -7,6 +13,8 @@ export interface PendingEdit {
   /** The server version on which the edit was made; 0 when there is none. */
   baseVersion: number;
   isRestore?: boolean;
+  /** On the deletion of a project or survey: how far the device had pulled by then. */
+  seenVersions?: SeenVersions;
   /** True for a record that is sent again because the server was restored from a backup. */
   isResend?: boolean;
   /** A rejected edit stays on the device, and is not sent again until this is cleared. */
@@ -18,6 +26,7 @@ export interface SentChange {
   baseVersion: number;
   record: SyncedRecord;
   isRestore?: boolean;
+  seenVersions?: SeenVersions;
   /** True for the creation of a project that is already deleted on the device. */
   precedesDeletion?: boolean;
 }

@@ -1,6 +1,7 @@
 import {
   type ChangeResult,
   hasEqualEditableFields,
+  type SeenVersions,
   type SyncedRecord,
   type VersionedRecord,
 } from '@levelmark/core';
@@ -10,23 +11,25 @@ import { getServerRecord, type RecordEntry } from './entry';
 export interface LocalEdit {
   record: SyncedRecord;
   isRestore?: boolean;
+  seenVersions?: SeenVersions;
   /** True when `record` derives from a version that another member has replaced since. */
   isStale?: boolean;
 }
 
 export function applyEdit(
   entry: RecordEntry | undefined,
-  { record, isRestore, isStale }: LocalEdit,
+  { record, isRestore, seenVersions, isStale }: LocalEdit,
 ): RecordEntry {
   if (!entry) {
     const file = record.recordType === 'media' ? { failedUploadCount: 0 } : undefined;
     return { record, pending: { baseVersion: 0 }, file };
   }
-  const seenVersion = isStale ? 0 : (entry.server?.version ?? 0);
+  const shownVersion = isStale ? 0 : (entry.server?.version ?? 0);
   const pending = {
-    baseVersion: entry.pending?.baseVersion ?? seenVersion,
+    baseVersion: entry.pending?.baseVersion ?? shownVersion,
     isRestore: isRestore ?? entry.pending?.isRestore,
     isResend: entry.pending?.isResend,
+    seenVersions,
   };
   return { ...entry, record, server: getServerRecord(entry), pending };
 }
@@ -82,10 +85,8 @@ export function markSent(entry: RecordEntry, changeId: string): RecordEntry {
       sent: { changeId, record: undeleted, baseVersion: 0, precedesDeletion: true },
     };
   }
-  return {
-    ...entry,
-    sent: { changeId, record, baseVersion: pending.baseVersion, isRestore: pending.isRestore },
-  };
+  const { baseVersion, isRestore, seenVersions } = pending;
+  return { ...entry, sent: { changeId, record, baseVersion, isRestore, seenVersions } };
 }
 
 export function applyChangeResult(
@@ -114,7 +115,7 @@ export function applyChangeResult(
   return {
     ...received,
     conflictCopies,
-    pending: { baseVersion: result.current.version, isRestore },
+    pending: { baseVersion: result.current.version, isRestore, seenVersions: pending.seenVersions },
   };
 }
 

@@ -3,7 +3,11 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { isEqual, mapValues, omit } from 'es-toolkit';
 
 import { applySyncResponse, evictContent, resetDatabaseEpoch, saveEdits } from './actions';
-import { addUndeletedCopies, listDeletionsWithUnsentWork } from './deletedSurveys';
+import {
+  addUndeletedCopies,
+  listDeletionsWithUnsentWork,
+  listEditedDeletedSurveys,
+} from './deletedSurveys';
 import type { RecordEntry } from './entry';
 import {
   applyChangeResult,
@@ -122,11 +126,12 @@ export const recordsSlice = createSlice({
       const createdContent = Object.fromEntries(
         payload.createdProjectIds.map((projectId) => [projectId, {}]),
       );
-      return updateEntries(
+      const edited = updateEntries(
         { index, content: { ...createdContent, ...content } },
         payload.edits,
         applyEdit,
       );
+      return addUndeletedCopies(edited, listEditedDeletedSurveys(edited, payload.edits));
     });
     builder.addCase(applySyncResponse, (draft, { payload: { changes, response } }) => {
       const resultsByChangeId = new Map(

@@ -2,8 +2,10 @@ import {
   findEditRejection,
   hasEqualContent,
   isIndexRecord,
+  isIndexTombstone,
   keepItemNumber,
   keepUnknownFields,
+  type SeenVersions,
   type SyncedRecord,
 } from '@levelmark/core';
 import { uniq } from 'es-toolkit';
@@ -43,6 +45,10 @@ function isStaleEdit(record: SyncedRecord, entry: RecordEntry, memberId: string)
   );
 }
 
+function selectSeenVersions({ checkpoint }: ReplicaState, projectId: string): SeenVersions {
+  return { index: checkpoint.indexCursor, content: checkpoint.downloads[projectId]?.cursor ?? 0 };
+}
+
 function prepareEdits(
   state: ReplicaState,
   edit: readonly SyncedRecord[],
@@ -59,6 +65,9 @@ function prepareEdits(
       {
         record: { ...merged, updatedAt },
         isRestore,
+        seenVersions: isIndexTombstone(record)
+          ? selectSeenVersions(state, record.projectId)
+          : undefined,
         isStale: isStaleEdit(record, entry, state.account.member.id),
       },
     ];

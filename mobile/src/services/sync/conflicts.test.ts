@@ -34,6 +34,12 @@ describe('a survey that another device deleted', () => {
     expect((await pullSurveyToTablet()).readings).toMatchObject([{ valueMm: 7 }]);
   });
 
+  test('flags the project when an edit is saved just after the deletion was pulled', async () => {
+    await phone.syncAll();
+    await phone.saveRecords([buildReading(survey, 0, 7)]);
+    expect(phone.getSyncState(project.id)).toBe('conflict');
+  });
+
   test('flags nothing on a device without unsent work', async () => {
     await phone.syncAll();
     expect(phone.getSyncState(project.id)).toBe('synced');

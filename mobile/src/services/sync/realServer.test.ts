@@ -59,7 +59,7 @@ function findDeletedProject(device) {
   );
 }
 
-test('acceptance 8: an offline project with a photo pin is pending, syncs on reconnect and reaches a second device', async () => {
+test('an offline project with a photo pin is pending, syncs on reconnect and reaches a second device', async () => {
   const reconnect = enterAirplaneMode(phone);
   phone.getSession().scheduler.start();
   onTestFinished(phone.getSession().stopSync);

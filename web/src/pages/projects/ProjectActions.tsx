@@ -1,4 +1,4 @@
-import { LIMITS } from '@levelmark/core';
+import { LIMITS, type SeenVersions } from '@levelmark/core';
 import { Button } from '@mantine/core';
 import { mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import { type ReactElement, useState } from 'react';
@@ -10,7 +10,15 @@ import { useSaveProjectMutation } from '../../services/sync/projectSyncApi';
 import { PROJECT_CONFLICT_MESSAGE, type VersionedProject } from './projectForm';
 import { ProjectModal } from './ProjectModal';
 
-export function ProjectActions({ project, version }: VersionedProject): ReactElement {
+interface ProjectActionsProps extends VersionedProject {
+  seenVersions?: SeenVersions;
+}
+
+export function ProjectActions({
+  project,
+  version,
+  seenVersions,
+}: ProjectActionsProps): ReactElement {
   const [saveProject, request] = useSaveProjectMutation();
   // The form keeps the version on which it was opened, so that a later change is a conflict.
   const [edited, setEdited] = useState<VersionedProject>();
@@ -20,6 +28,7 @@ export function ProjectActions({ project, version }: VersionedProject): ReactEle
       project: { ...project, deleted },
       baseVersion: version,
       isRestore: !deleted,
+      seenVersions,
     });
     if (error) showErrorToast(getErrorMessage(error));
     else if (data === 'conflict') showErrorToast(PROJECT_CONFLICT_MESSAGE);

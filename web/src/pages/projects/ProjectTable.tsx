@@ -68,7 +68,13 @@ export function ProjectTable({ rows }: { rows: readonly ProjectTableRow[] }): Re
       isHeaderHidden: true,
       align: 'right',
       widthPx: 76,
-      renderCell: ({ project, version }) => <ProjectActions project={project} version={version} />,
+      renderCell: ({ project, version, cursor }) => (
+        <ProjectActions
+          project={project}
+          version={version}
+          seenVersions={{ index: cursor, content: cursor }}
+        />
+      ),
     },
   ];
 

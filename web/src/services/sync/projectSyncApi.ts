@@ -1,4 +1,4 @@
-import { idSchema, type Project, type Survey } from '@levelmark/core';
+import { idSchema, type Project, type SeenVersions, type Survey } from '@levelmark/core';
 
 import { baseApi, settleQuery } from '../api/baseApi';
 import { recordsApi } from '../api/recordsApi';
@@ -13,6 +13,8 @@ interface ProjectEdit {
   /** The version that the member saw when they began the edit; 0 for a new project. */
   baseVersion: number;
   isRestore?: boolean;
+  /** Replaces the page's cursors, for a project that is deleted without being open. */
+  seenVersions?: SeenVersions;
   firstSurvey?: Survey;
 }
 
@@ -39,9 +41,11 @@ function saveProject(edit: ProjectEdit): AppThunk<Promise<'applied' | 'conflict'
     // An empty exchange measures the clock offset, which decides a conflict.
     await dispatch(exchangeRecords([]));
     const { sync } = getState();
+    const change = createChange(sync, project, Date.now());
+    const seenVersions = edit.seenVersions ?? change.seenVersions;
     const { results } = await dispatch(
       exchangeRecords([
-        { ...createChange(sync, project, Date.now()), baseVersion, isRestore },
+        { ...change, baseVersion, isRestore, seenVersions },
         ...(firstSurvey ? [createChange(sync, firstSurvey, Date.now())] : []),
       ]),
     );

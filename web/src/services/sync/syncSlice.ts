@@ -7,6 +7,7 @@ import {
 } from '@levelmark/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { findUndeletedCopy } from './deletedSurveys';
 import { INITIAL_SYNC_STATE, type RecordChange, type SyncState } from './syncState';
 
 interface SyncExchange {
@@ -70,7 +71,11 @@ export const syncSlice = createSlice({
       state.pushErrorMessage = undefined;
     },
     receiveRecords(state, { payload: records }: PayloadAction<VersionedRecord[]>) {
-      for (const versioned of records) storeRecord(state, versioned);
+      for (const versioned of records) {
+        const undeletedCopy = findUndeletedCopy(state, versioned);
+        if (undeletedCopy) state.conflictCopies.push(undeletedCopy);
+        storeRecord(state, versioned);
+      }
     },
     receiveExchange(state, { payload }: PayloadAction<SyncExchange>) {
       const { changes, response, receivedAtMs } = payload;

@@ -102,7 +102,7 @@ export function SurveyDetailsPage({
       {isDeleteOpen && (
         <ConfirmSheet
           title="Delete this survey?"
-          message={`The ${formatCalendarDate(survey.date)} survey of ${survey.areaName}, with its plan, readings and photos, will be deleted for everyone. It can be restored on the web site.`}
+          message={`The ${formatCalendarDate(survey.date)} survey of ${survey.areaName}, with its plan, readings and photos, will be deleted for everyone. You can restore it from Settings, under Recently deleted.`}
           confirmLabel="Delete survey"
           isDestructive
           onConfirm={deleteSurvey}

@@ -61,15 +61,16 @@ export function ConflictCard({
   const session = useMemberSession();
   const keepCurrentVersions = useKeepCurrentVersions();
   const context = { content, companyData: useCompanyData(), units: useUnits() };
-  const { title, subtitle, differences } = describeConflict(
+  const { title, subtitle, explanation, differences } = describeConflict(
     conflict.current.record,
     conflict.copy.record,
     context,
   );
+  const isCopyDeleted = conflict.copy.record.deleted;
   const restoreCopy = (): void => {
     try {
       restoreConflictCopy(session, conflict);
-      showToast(`${title} restored`);
+      showToast(isCopyDeleted ? 'Deleted' : `${title} restored`);
     } catch (error) {
       showErrorToast(getErrorMessage(error));
     }
@@ -82,6 +83,7 @@ export function ConflictCard({
         </AppText>
         {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}
       </View>
+      {explanation !== undefined && <AppText>{explanation}</AppText>}
       {differences.length === 0 && (
         <AppText variant="secondary">The two versions differ only in fine detail.</AppText>
       )}
@@ -100,7 +102,11 @@ export function ConflictCard({
           version={conflict.copy}
           fields={differences.map(({ label, copyText }) => ({ label, text: copyText }))}
         >
-          <Button label="Restore this version" variant="outlined" onPress={restoreCopy} />
+          <Button
+            label={isCopyDeleted ? 'Delete anyway' : 'Restore this version'}
+            variant="outlined"
+            onPress={restoreCopy}
+          />
         </VersionPanel>
       </View>
     </Card>

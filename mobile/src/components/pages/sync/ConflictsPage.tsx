@@ -37,7 +37,7 @@ export function ConflictsPage({ content }: { content: ProjectContent }): ReactEl
   }
   return (
     <Screen {...headerProps}>
-      <Notice message="Two devices changed the same thing. The later change is current, and the other is kept here until you choose." />
+      <Notice message="Two devices changed the same thing. One version is current, and the other is kept here until you choose." />
       {conflicts.slice(0, shownCount).map((conflict, index) => (
         <ConflictCard
           key={`${conflict.copy.record.id}/${index}`}

@@ -1,4 +1,4 @@
-import { formatCount, formatTimestamp, LIMITS } from '@levelmark/core';
+import { formatCount, LIMITS } from '@levelmark/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { clamp } from 'es-toolkit';
 import { type ReactElement, useState, useTransition } from 'react';
@@ -21,7 +21,7 @@ import { ConfirmSheet } from '../../common/ConfirmSheet';
 import { Notice } from '../../common/Notice';
 import { showErrorToast, showToast } from '../../common/toast';
 import { useNowMs } from '../../common/useNowMs';
-import { useMemberName } from './useMemberName';
+import { DeletionChip } from './DeletionChip';
 
 function formatRemainingDays(deletedAt: number, nowMs: number): string {
   const elapsedDayCount = Math.floor((nowMs - deletedAt) / millisecondsInDay);
@@ -42,7 +42,6 @@ export function DeletedProjectCard({
   } = deletedProject;
   const session = useMemberSession();
   const nowMs = useNowMs();
-  const memberName = useMemberName(deletedBy);
   const [isBusy, startTransition] = useTransition();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -71,10 +70,7 @@ export function DeletedProjectCard({
         ) : (
           <Chip icon="clock-outline" label={formatRemainingDays(deletedAt, nowMs)} />
         )}
-        <Chip
-          tone="neutral"
-          label={`Deleted ${formatTimestamp(deletedAt, 'MMM d')} by ${memberName}`}
-        />
+        <DeletionChip deletedAt={deletedAt} deletedBy={deletedBy} />
       </ChipRow>
       {hasBlockedWork && (
         <Notice

@@ -24,7 +24,7 @@ export function ConflictVersions({ copy, projectContent }: ConflictVersionsProps
   const dispatch = useAppDispatch();
   const stored = useAppSelector(({ sync }) => sync.storedRecords[record.projectId]?.[record.id]);
   const current = stored?.record ?? createTombstone(record);
-  const { title, subtitle, differences } = describeConflict(current, record, {
+  const { title, subtitle, explanation, differences } = describeConflict(current, record, {
     content: projectContent,
     companyData,
     units: companyData.company.units,
@@ -62,6 +62,7 @@ export function ConflictVersions({ copy, projectContent }: ConflictVersionsProps
           {subtitle}
         </Text>
       </div>
+      {explanation && <Text>{explanation}</Text>}
       {rejectionMessage && <Notice tone="warning" message={rejectionMessage} />}
       <DataTable
         isCompact
@@ -72,7 +73,7 @@ export function ConflictVersions({ copy, projectContent }: ConflictVersionsProps
       />
       <Group justify="flex-end" gap="sm">
         <Button variant="default" onClick={() => dispatch(restoreConflictCopy(copy))}>
-          Use the other version
+          {record.deleted ? 'Delete anyway' : 'Use the other version'}
         </Button>
         <Button onClick={() => dispatch(keepCurrentVersion(copy))}>Keep current</Button>
       </Group>
