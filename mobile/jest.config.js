@@ -20,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
   'flatqueue',
   'kdbush',
   'polylabel',
+  'quickselect',
+  'rbush',
   'tinyqueue',
   'react-error-boundary',
 ];

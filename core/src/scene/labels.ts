@@ -1,28 +1,47 @@
 import { areBoundsOverlapping, type Bounds } from '../geometry/bounds';
 import type { Point } from '../records/fields';
 import { PALETTE } from '../theme/palette';
-import type { TextPrimitive } from './primitives';
+import type { Primitive, RectPrimitive, TextPrimitive } from './primitives';
+import { getMaxTextWidthPx } from './textWidth';
 
-// The mean advance and half the cap height of Roboto, in units of the font size.
-const CHARACTER_WIDTH_EM = 0.57;
+// Half the cap height of Roboto, in units of the font size.
 const BASELINE_OFFSET_EM = 0.355;
-const LINE_HEIGHT_EM = 1.2;
-const HALO_WIDTH_PX = 3;
+export const LINE_HEIGHT_EM = 1.2;
+export const BACKING_PADDING_PX = 1.5;
+const BACKING_OPACITY = 0.86;
+const BACKING_RADIUS_PX = 3;
+const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 export interface LabelOptions extends Partial<
   Pick<TextPrimitive, 'fill' | 'fontWeight' | 'textAnchor' | 'transform'>
 > {
   fontSize: number;
-  /** An outline that keeps the text readable over lines and colours. */
-  haloColor?: string;
+  /** The fill of a translucent box that keeps the text readable over lines and colours. */
+  backingColor?: string;
+}
+
+// A stroke around the glyphs would be written to a PDF as a second copy of the text.
+function createBacking(label: TextPrimitive, centerY: number, fill: string): RectPrimitive {
+  const textWidthPx = estimateTextWidthPx(label.text, label.fontSize);
+  const heightPx = label.fontSize * LINE_HEIGHT_EM;
+  return {
+    type: 'rect',
+    x: label.x - textWidthPx * ANCHOR_FRACTIONS[label.textAnchor] - BACKING_PADDING_PX,
+    y: centerY - heightPx / 2,
+    width: textWidthPx + 2 * BACKING_PADDING_PX,
+    height: heightPx,
+    rx: BACKING_RADIUS_PX,
+    fill,
+    fillOpacity: BACKING_OPACITY,
+  };
 }
 
 /** Creates text that is vertically centred on the screen position `position`. */
 export function createLabel(
   text: string,
   position: Point,
-  { haloColor, ...style }: LabelOptions,
-): TextPrimitive[] {
+  { backingColor, ...style }: LabelOptions,
+): Primitive[] {
   const label: TextPrimitive = {
     type: 'text',
     text,
@@ -33,20 +52,12 @@ export function createLabel(
     textAnchor: 'middle',
     ...style,
   };
-  if (haloColor === undefined) return [label];
-  // react-native-svg has no paint-order, so the halo is a second text behind the first.
-  const halo: TextPrimitive = {
-    ...label,
-    fill: haloColor,
-    stroke: haloColor,
-    strokeWidth: HALO_WIDTH_PX,
-    strokeLinejoin: 'round',
-  };
-  return [halo, label];
+  if (backingColor === undefined) return [label];
+  return [createBacking(label, position.y, backingColor), label];
 }
 
 export function estimateTextWidthPx(text: string, fontSize: number): number {
-  return text.length * fontSize * CHARACTER_WIDTH_EM;
+  return getMaxTextWidthPx(text, { fontSizePx: fontSize, fontWeight: 500 });
 }
 
 export function estimateLabelBounds(text: string, center: Point, fontSize: number): Bounds {

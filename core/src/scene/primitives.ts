@@ -4,6 +4,8 @@ import type { Point } from '../records/fields';
 interface Paint {
   /** Unlike in SVG, a shape without `fill` is not filled. */
   fill?: string;
+  /** Unlike `opacity`, it needs no offscreen layer. */
+  fillOpacity?: number;
   fillRule?: 'evenodd';
   stroke?: string;
   strokeWidth?: number;

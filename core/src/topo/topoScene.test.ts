@@ -19,7 +19,7 @@ const SLOPED_TOPO = buildTopo(createFloorSurvey({ shape: ({ y }) => -2 * y }));
 function flattenLabels(scene: Scene): TextPrimitive[] {
   return scene.flatMap((primitive) => {
     if (primitive.type === 'group') return flattenLabels(primitive.children);
-    return primitive.type === 'text' && !primitive.stroke ? [primitive] : [];
+    return primitive.type === 'text' ? [primitive] : [];
   });
 }
 

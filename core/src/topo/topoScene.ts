@@ -3,6 +3,7 @@ import { type ItemLabel, layOutLabels } from '../plan/scene/labelLayout';
 import { buildFloorScene, buildOutlineScene } from '../plan/scene/outlineScene';
 import { buildRoomsScene, listRoomLabels } from '../plan/scene/roomsScene';
 import type { PlanSymbol, UnitSystem } from '../records/company';
+import { createBoxShape } from '../scene/obstacles';
 import type { Scene } from '../scene/primitives';
 import { convertToScreen, type Viewport } from '../scene/viewport';
 import { PALETTE } from '../theme/palette';
@@ -75,7 +76,7 @@ function listUnmappedLabels(topo: Topo, viewport: Viewport, fontSize: number): I
   const roomLabels = listRoomLabels(rooms, viewport);
   const center = findUnmeasuredCenter(topo);
   if (!center) return roomLabels;
-  const style = { fontSize, fill: PALETTE.secondaryText, haloColor: PALETTE.surface };
+  const style = { fontSize, fill: PALETTE.secondaryText, backingColor: PALETTE.surface };
   const centers = [convertToScreen(center, viewport)];
   return [...roomLabels, { itemId: 'unmeasured', lines: ['Not measured'], centers, style }];
 }
@@ -104,7 +105,7 @@ export function buildTopoScene(topo: Topo, viewport: Viewport, options: TopoScen
     ...annotations.flatMap(({ scene }) => scene),
     ...layOutLabels(
       labels,
-      annotations.flatMap(({ obstacles }) => obstacles),
+      annotations.flatMap(({ obstacles }) => obstacles.map(createBoxShape)),
     ),
   ];
 }

@@ -81,7 +81,7 @@ export function listValueLabels(
       itemId: point.nodeId,
       lines: [text],
       centers: [findCenterInside(text, anchor, fontSize, floor)],
-      style: { fontSize, haloColor: PALETTE.surface },
+      style: { fontSize, backingColor: PALETTE.surface },
     };
   });
 }

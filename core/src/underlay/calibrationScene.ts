@@ -40,7 +40,7 @@ export function buildCalibrationScene(
       : createLabel(
           lengthText,
           { x, y: y - LABEL_OFFSET_PX },
-          { fontSize: 16, fontWeight: 700, fill: PALETTE.selection, haloColor: PALETTE.surface },
+          { fontSize: 16, fontWeight: 700, fill: PALETTE.selection, backingColor: PALETTE.surface },
         );
   return [
     { type: 'path', d: buildPolylinePath(screenPoints), stroke: PALETTE.selection, strokeWidth: 2 },

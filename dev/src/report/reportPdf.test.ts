@@ -67,3 +67,13 @@ it('prints accents and Cyrillic', async () => {
   const [cover] = await printSample(SAMPLE_REPORTS.nonLatinText);
   expect(cover?.text).toContain('Muñoz Nguyễn Жилой дом');
 });
+
+it.each([
+  { pageTitle: 'Floor plan', label: 'Kitchen' },
+  { pageTitle: 'Floor plan', label: 'C1' },
+  { pageTitle: 'Floor elevations', label: '−1.7' },
+])('has the label $label once in the text of $pageTitle', async ({ pageTitle, label }) => {
+  const [, ...pages] = await printSample(SAMPLE_REPORTS.sampleHouse);
+  const page = pages.find(({ text }) => text.includes(pageTitle));
+  expect(page?.text.match(new RegExp(label, 'g'))).toHaveLength(1);
+});

@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-import { expandBounds, getBoundsCenter, isPointInBounds } from '../../geometry/bounds';
+import { expandBounds, isPointInBounds } from '../../geometry/bounds';
 import { getDistance } from '../../geometry/point';
 import {
   getDistanceToBoundary,
@@ -15,10 +15,10 @@ import type { Vertex } from '../../records/plan';
 import type { PlanItem } from '../../records/planItem';
 import { convertToPlan, convertToScreen, type Viewport } from '../../scene/viewport';
 import { getItemPosition, type PlanDrawing } from '../drawing';
-import { listPlanDimensions } from '../scene/dimensionsScene';
+import { listPlanDimensions } from '../scene/dimensionLayout';
 import { getDoorSwingPoints } from '../scene/doorsScene';
 import { MARKER_RADIUS_PX } from '../scene/markersScene';
-import { listLabelObstacles } from '../scene/planScene';
+import { getPlanObstacles } from '../scene/planObstacles';
 import type { PlanEditorContext, PlanSelection } from './types';
 
 /** Half of a 44 pt touch target. */
@@ -149,11 +149,11 @@ export function findDimensionWall(
   { content, viewport, units }: PlanEditorContext,
 ): Wall | undefined {
   const screenPoint = convertToScreen(point, viewport);
-  const obstacles = listLabelObstacles(content, viewport);
+  const obstacles = getPlanObstacles(content, viewport);
   const dimensions = listPlanDimensions(content.plan, viewport, units, obstacles).filter(
-    ({ bounds, line, wall }) =>
-      isPointInBounds(screenPoint, expandBounds(bounds, DIMENSION_MARGIN_PX)) &&
+    ({ labelShape, line, wall }) =>
+      isPointInBounds(screenPoint, expandBounds(labelShape, DIMENSION_MARGIN_PX)) &&
       getDistanceToSegment(screenPoint, line) < getDistanceToSegment(point, wall) * viewport.pxPerM,
   );
-  return minBy(dimensions, ({ bounds }) => getDistance(screenPoint, getBoundsCenter(bounds)))?.wall;
+  return minBy(dimensions, ({ labelCenter }) => getDistance(screenPoint, labelCenter))?.wall;
 }

@@ -16,7 +16,7 @@ const LABEL_STYLE: LabelOptions = {
   fontSize: 11,
   fontWeight: 700,
   fill: PALETTE.danger,
-  haloColor: PALETTE.surface,
+  backingColor: PALETTE.surface,
 };
 
 /** A crack that runs up a wall has one point on the plan, and is drawn as this zigzag around it. */
@@ -52,7 +52,7 @@ export function buildCrackLinesScene(planItems: readonly PlanItem[], viewport: V
   }));
 }
 
-/** Lists positions on both sides of the middle of a polyline. */
+/** Lists positions on both sides of a polyline: at its middle, then at its ends. */
 function listLabelCenters(screenPoints: readonly Point[]): Point[] {
   const segments = listPolylineSegments(screenPoints);
   const middleSegment = segments[Math.floor(segments.length / 2)];
@@ -60,8 +60,8 @@ function listLabelCenters(screenPoints: readonly Point[]): Point[] {
   const end = screenPoints.at(-1);
   if (!middleSegment || !start || !end) return [];
   const normal = getLeftNormal({ start, end });
-  return LABEL_OFFSETS_PX.map((offsetPx) =>
-    addPoints(getMidpoint(middleSegment), scalePoint(normal, offsetPx)),
+  return [getMidpoint(middleSegment), start, end].flatMap((anchor) =>
+    LABEL_OFFSETS_PX.map((offsetPx) => addPoints(anchor, scalePoint(normal, offsetPx))),
   );
 }
 

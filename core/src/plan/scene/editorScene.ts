@@ -1,16 +1,19 @@
 import { listPolygonEdges, listPolylineSegments } from '../../geometry/polygon';
 import type { Segment } from '../../geometry/segment';
 import { filterRecordsByType } from '../../records/syncedRecord';
+import type { Shape } from '../../scene/obstacles';
 import { buildPolygonPath, buildPolylinePath, type Scene } from '../../scene/primitives';
 import { PALETTE } from '../../theme/palette';
 import type { PlanDrawing } from '../drawing';
 import { completeDraft } from '../editor/draft';
 import { findSelectedElement } from '../editor/selection';
 import type { PlanEditorState } from '../editor/types';
-import { drawDimensions, layOutDimensions, listPlanDimensions } from './dimensionsScene';
+import { layOutDimensions, listPlanDimensions } from './dimensionLayout';
+import { drawDimensions } from './dimensionsScene';
 import { buildDoorsScene } from './doorsScene';
 import { getLabelGroupId } from './labelLayout';
 import { OUTLINE_WIDTH_PX } from './outlineScene';
+import { getPlanObstacles } from './planObstacles';
 import { buildDrawingScene, type PlanSceneInput } from './planScene';
 import { convertAllToScreen } from './screenPoints';
 import { buildHandle, buildSelectionScene, buildSnapScene } from './selectionScene';
@@ -29,13 +32,25 @@ export function omitRecordGroups(scene: Scene, recordIds: readonly string[]): Sc
   );
 }
 
-function buildLengthsScene(
-  walls: readonly Segment[],
-  { drawing, viewport, units }: PlanSceneInput,
-): Scene {
-  if (!drawing.plan.isScaled || walls.length === 0) return [];
-  const obstacles = listPlanDimensions(drawing.plan, viewport, units).map(({ bounds }) => bounds);
-  return drawDimensions(layOutDimensions(walls, viewport, units, obstacles));
+// An editor passes the same input for each move of a drag, so the plan is laid out once.
+const labelShapesByInput = new WeakMap<PlanSceneInput, Shape[]>();
+
+function listDimensionLabelShapes(input: PlanSceneInput): Shape[] {
+  const cachedShapes = labelShapesByInput.get(input);
+  if (cachedShapes) return cachedShapes;
+  const { drawing, viewport, units } = input;
+  const obstacles = getPlanObstacles(drawing, viewport);
+  const dimensions = listPlanDimensions(drawing.plan, viewport, units, obstacles);
+  const shapes = dimensions.map(({ labelShape }) => labelShape);
+  labelShapesByInput.set(input, shapes);
+  return shapes;
+}
+
+function buildLengthsScene(walls: readonly Segment[], input: PlanSceneInput): Scene {
+  if (!input.drawing.plan.isScaled || walls.length === 0) return [];
+  // These lengths follow the pointer above the plan. Avoiding its walls would make them jump.
+  const obstacles = { outline: [], lines: [], markers: listDimensionLabelShapes(input) };
+  return drawDimensions(layOutDimensions(walls, input.viewport, input.units, obstacles));
 }
 
 function buildDraftScene({ draftPoints, preview }: PlanEditorState, input: PlanSceneInput): Scene {

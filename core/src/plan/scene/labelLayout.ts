@@ -1,10 +1,14 @@
-import { areBoundsOverlapping, type Bounds } from '../../geometry/bounds';
 import type { Point } from '../../records/fields';
-import { createLabel, estimateTextWidthPx, type LabelOptions } from '../../scene/labels';
+import {
+  BACKING_PADDING_PX,
+  createLabel,
+  estimateTextWidthPx,
+  type LabelOptions,
+  LINE_HEIGHT_EM,
+} from '../../scene/labels';
+import { createBoxShape, createObstacleIndex, type Shape } from '../../scene/obstacles';
 import type { GroupPrimitive } from '../../scene/primitives';
 import type { Size } from '../../scene/viewport';
-
-const LINE_HEIGHT_EM = 1.2;
 
 /** The text of one plan item, with the screen positions at which it may be centred, best first. */
 export interface ItemLabel {
@@ -18,18 +22,20 @@ export function getLabelGroupId(itemId: string): string {
   return `${itemId}_label`;
 }
 
-function getCenteredBounds({ x, y }: Point, { widthPx, heightPx }: Size): Bounds {
-  return {
+export function createCenteredShape({ x, y }: Point, { widthPx, heightPx }: Size): Shape {
+  return createBoxShape({
     minX: x - widthPx / 2,
     minY: y - heightPx / 2,
     maxX: x + widthPx / 2,
     maxY: y + heightPx / 2,
-  };
+  });
 }
 
 export function estimateLinesSize(lines: readonly string[], fontSize: number): Size {
   return {
-    widthPx: Math.max(0, ...lines.map((line) => estimateTextWidthPx(line, fontSize))),
+    widthPx:
+      Math.max(0, ...lines.map((line) => estimateTextWidthPx(line, fontSize))) +
+      2 * BACKING_PADDING_PX,
     heightPx: lines.length * fontSize * LINE_HEIGHT_EM,
   };
 }
@@ -39,7 +45,7 @@ export function wrapLabelText(text: string, fontSize: number, maxWidthPx: number
   const lines: string[] = [];
   for (const word of text.match(/\S+/g) ?? []) {
     const lastLine = lines.at(-1);
-    if (lastLine && estimateTextWidthPx(`${lastLine} ${word}`, fontSize) <= maxWidthPx) {
+    if (lastLine && estimateLinesSize([`${lastLine} ${word}`], fontSize).widthPx <= maxWidthPx) {
       lines[lines.length - 1] = `${lastLine} ${word}`;
     } else {
       lines.push(word);
@@ -72,20 +78,34 @@ function buildLabelGroup({ itemId, lines, style }: ItemLabel, center: Point): Gr
   };
 }
 
-/** Draws each of `labels`, in order of priority, at its first free position, or leaves it out. */
+/**
+ * Draws each of `labels`, in order of priority, at its first free position, or leaves it out.
+ * A label covers one of `lines` only when all its free positions do.
+ */
 export function layOutLabels(
   labels: readonly ItemLabel[],
-  obstacles: readonly Bounds[] = [],
+  obstacles: readonly Shape[] = [],
+  lines: readonly Shape[] = [],
 ): GroupPrimitive[] {
-  const occupiedBounds = [...obstacles];
+  const obstacleIndex = createObstacleIndex(obstacles);
+  const lineIndex = createObstacleIndex(lines);
+
+  function findCenter(centers: readonly Point[], size: Size): Point | undefined {
+    let centerOnLine: Point | undefined;
+    for (const center of centers) {
+      const shape = createCenteredShape(center, size);
+      if (!obstacleIndex.isFree(shape)) continue;
+      if (lineIndex.isFree(shape)) return center;
+      centerOnLine ??= center;
+    }
+    return centerOnLine;
+  }
+
   return labels.flatMap((label) => {
     const size = estimateLinesSize(label.lines, label.style.fontSize);
-    const center = label.centers.find((candidate) => {
-      const bounds = getCenteredBounds(candidate, size);
-      return !occupiedBounds.some((other) => areBoundsOverlapping(bounds, other));
-    });
+    const center = findCenter(label.centers, size);
     if (!center) return [];
-    occupiedBounds.push(getCenteredBounds(center, size));
+    obstacleIndex.addShape(createCenteredShape(center, size));
     return [buildLabelGroup(label, center)];
   });
 }

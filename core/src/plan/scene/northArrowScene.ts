@@ -1,7 +1,9 @@
+import { expandBounds, getBounds } from '../../geometry/bounds';
 import { addPoints, rotatePoint } from '../../geometry/point';
 import type { Point } from '../../records/fields';
 import type { Plan } from '../../records/plan';
 import { createLabel } from '../../scene/labels';
+import { createBoxShape, type Shape } from '../../scene/obstacles';
 import type { Scene } from '../../scene/primitives';
 import type { Size } from '../../scene/viewport';
 import { PALETTE } from '../../theme/palette';
@@ -14,6 +16,13 @@ const MARGIN_PX = 2;
 export function getNorthArrowCenter({ widthPx }: Size): Point {
   const insetPx = NORTH_ARROW_RADIUS_PX + MARGIN_PX;
   return { x: widthPx - insetPx, y: insetPx };
+}
+
+/** Lists the area that the arrow covers in a drawing of `size`, or nothing when north is not set. */
+export function listNorthArrowShapes({ northAngleDeg }: Plan, size: Size): Shape[] {
+  if (northAngleDeg === undefined) return [];
+  const bounds = expandBounds(getBounds([getNorthArrowCenter(size)]), NORTH_ARROW_RADIUS_PX);
+  return [createBoxShape(bounds)];
 }
 
 export function buildNorthArrowScene(

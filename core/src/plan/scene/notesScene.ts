@@ -12,7 +12,7 @@ const MAX_EXCERPT_LENGTH = 48;
 const LABEL_STYLE: LabelOptions = {
   fontSize: 11,
   fill: PALETTE.warning,
-  haloColor: PALETTE.surface,
+  backingColor: PALETTE.surface,
 };
 
 const NOTE_ICON: Scene = [

@@ -1,18 +1,19 @@
-import { type Bounds, expandBounds, getBounds } from '../../geometry/bounds';
 import type { PlanSymbol, UnitSystem } from '../../records/company';
+import { createSegmentShape, type Shape } from '../../scene/obstacles';
 import type { Scene } from '../../scene/primitives';
 import type { Viewport } from '../../scene/viewport';
-import { filterItemsByKind, getItemPosition, type PlanDrawing } from '../drawing';
+import type { PlanDrawing } from '../drawing';
 import { buildCrackLinesScene, listCrackLabels } from './cracksScene';
-import { drawDimensions, listPlanDimensions } from './dimensionsScene';
-import { buildDoorsScene, getDoorSwingPoints } from './doorsScene';
-import { layOutLabels } from './labelLayout';
-import { buildPhotoPinsScene, buildSymbolsScene, MARKER_RADIUS_PX } from './markersScene';
-import { buildNorthArrowScene, getNorthArrowCenter } from './northArrowScene';
+import { listPlanDimensions } from './dimensionLayout';
+import { drawDimensions } from './dimensionsScene';
+import { buildDoorsScene } from './doorsScene';
+import { getLabelGroupId, layOutLabels } from './labelLayout';
+import { buildPhotoPinsScene, buildSymbolsScene } from './markersScene';
+import { buildNorthArrowScene, getNorthArrowCenter, listNorthArrowShapes } from './northArrowScene';
 import { buildNoteIconsScene, listNoteLabels } from './notesScene';
 import { buildFloorScene, buildOutlineScene } from './outlineScene';
+import { getPlanObstacles } from './planObstacles';
 import { buildRoomsScene, listRoomLabels } from './roomsScene';
-import { convertAllToScreen } from './screenPoints';
 
 /** The padding for `fitViewport` that leaves room for the dimensions. */
 export const PLAN_PADDING_PX = 38;
@@ -24,43 +25,37 @@ export interface PlanSceneInput {
   viewport: Viewport;
 }
 
-export function listLabelObstacles(
-  { planItems, photoPins }: PlanDrawing,
-  viewport: Viewport,
-): Bounds[] {
-  const markers = planItems.filter(({ kind }) => kind === 'symbol' || kind === 'note');
-  const centers = convertAllToScreen([...markers.map(getItemPosition), ...photoPins], viewport);
-  return [
-    ...centers.map((center) => expandBounds(getBounds([center]), MARKER_RADIUS_PX)),
-    ...filterItemsByKind(planItems, 'door').map((door) =>
-      getBounds(getDoorSwingPoints(door, viewport)),
-    ),
-  ];
-}
-
 /**
  * Draws everything that has a position on the plan, over a transparent floor.
- * Each record is one group that has the record's id.
+ * Each record is one group that has the record's id. Labels avoid `overlayShapes`.
  */
-export function buildDrawingScene({ drawing, symbols, units, viewport }: PlanSceneInput): Scene {
+export function buildDrawingScene(
+  { drawing, symbols, units, viewport }: PlanSceneInput,
+  overlayShapes: readonly Shape[] = [],
+): Scene {
   const { plan, planItems, photoPins } = drawing;
-  const markerBounds = listLabelObstacles(drawing, viewport);
-  const dimensions = listPlanDimensions(plan, viewport, units, markerBounds);
+  const { outline, lines, markers: planMarkers } = getPlanObstacles(drawing, viewport);
+  const markers = [...planMarkers, ...overlayShapes];
+  const dimensions = listPlanDimensions(plan, viewport, units, { outline, lines, markers });
   const labels = [
     ...listCrackLabels(planItems, viewport),
     ...listRoomLabels(planItems, viewport),
     ...listNoteLabels(planItems, viewport),
   ];
-  const obstacles = [...dimensions.map(({ bounds }) => bounds), ...markerBounds];
-  const walls = [...buildOutlineScene(plan.outline, viewport), ...drawDimensions(dimensions)];
+  const labelsScene = layOutLabels(
+    labels,
+    [...markers, ...dimensions.map(({ labelShape }) => labelShape)],
+    [...outline, ...lines, ...dimensions.map(({ line }) => createSegmentShape(line))],
+  );
   return [
     ...buildRoomsScene(planItems, viewport),
-    { type: 'group', id: plan.id, children: walls },
+    { type: 'group', id: plan.id, children: buildOutlineScene(plan.outline, viewport) },
     ...buildDoorsScene(planItems, viewport),
+    { type: 'group', id: getLabelGroupId(plan.id), children: drawDimensions(dimensions) },
     ...buildCrackLinesScene(planItems, viewport),
     ...buildSymbolsScene(planItems, symbols, viewport),
     ...buildNoteIconsScene(planItems, viewport),
-    ...layOutLabels(labels, obstacles),
+    ...labelsScene,
     ...buildPhotoPinsScene(photoPins, viewport),
   ];
 }
@@ -70,7 +65,7 @@ export function buildPlanScene(input: PlanSceneInput): Scene {
   const { drawing, viewport } = input;
   return [
     ...buildFloorScene(drawing.plan.outline, viewport),
-    ...buildDrawingScene(input),
+    ...buildDrawingScene(input, listNorthArrowShapes(drawing.plan, viewport)),
     ...buildNorthArrowScene(drawing.plan, getNorthArrowCenter(viewport)),
   ];
 }

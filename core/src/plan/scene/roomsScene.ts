@@ -1,13 +1,24 @@
 import polylabel from 'polylabel';
 
-import { type Bounds, getBounds } from '../../geometry/bounds';
-import { convertToCoordinatePairs } from '../../geometry/polygon';
+import { getBounds } from '../../geometry/bounds';
+import {
+  convertToCoordinatePairs,
+  isPointInPolygon,
+  listPolygonEdges,
+} from '../../geometry/polygon';
 import type { PlanItem } from '../../records/planItem';
+import { createObstacleIndex, createSegmentShape } from '../../scene/obstacles';
 import { buildPolygonPath, type Scene } from '../../scene/primitives';
 import type { Viewport } from '../../scene/viewport';
 import { PALETTE } from '../../theme/palette';
 import { filterItemsByKind } from '../drawing';
-import { estimateLinesSize, type ItemLabel, layOutLabels, wrapLabelText } from './labelLayout';
+import {
+  createCenteredShape,
+  estimateLinesSize,
+  type ItemLabel,
+  layOutLabels,
+  wrapLabelText,
+} from './labelLayout';
 import { convertAllToScreen } from './screenPoints';
 
 const FONT_SIZE_PX = 11;
@@ -33,28 +44,29 @@ export function buildRoomsScene(
 export function listRoomLabels(planItems: readonly PlanItem[], viewport: Viewport): ItemLabel[] {
   return filterItemsByKind(planItems, 'room').flatMap((room) => {
     const polygon = convertAllToScreen(room.points, viewport);
-    const { minX, minY, maxX, maxY } = getBounds(polygon);
+    const { minX, maxX } = getBounds(polygon);
     const lines = wrapLabelText(room.label, FONT_SIZE_PX, maxX - minX);
     const { widthPx, heightPx } = estimateLinesSize(lines, FONT_SIZE_PX);
     if (lines.length === 0 || widthPx > maxX - minX) return [];
 
     const [x, y] = polylabel([convertToCoordinatePairs(polygon)], LABEL_PRECISION_PX);
+    const walls = createObstacleIndex(listPolygonEdges(polygon).map(createSegmentShape));
     const centers = [0, -1, 1, -2, 2]
       .map((lineOffset) => ({ x, y: y + lineOffset * FONT_SIZE_PX }))
-      .filter((center) => center.y - heightPx / 2 >= minY && center.y + heightPx / 2 <= maxY);
+      .filter(
+        (center) =>
+          walls.isFree(createCenteredShape(center, { widthPx, heightPx })) &&
+          isPointInPolygon(center, polygon),
+      );
     const style = {
       fontSize: FONT_SIZE_PX,
       fill: PALETTE.secondaryText,
-      haloColor: PALETTE.surface,
+      backingColor: PALETTE.surface,
     };
     return [{ itemId: room.id, lines, centers, style }];
   });
 }
 
-export function buildRoomLabelsScene(
-  planItems: readonly PlanItem[],
-  viewport: Viewport,
-  obstacles: readonly Bounds[] = [],
-): Scene {
-  return layOutLabels(listRoomLabels(planItems, viewport), obstacles);
+export function buildRoomLabelsScene(planItems: readonly PlanItem[], viewport: Viewport): Scene {
+  return layOutLabels(listRoomLabels(planItems, viewport));
 }

@@ -2,7 +2,7 @@ import { chunk, escape } from 'es-toolkit';
 
 import { PALETTE } from '../../theme/palette';
 import { addTopMargin, type Block, stackBlocks } from './blocks';
-import type { Font } from './textWidth';
+import type { Font } from '../../scene/textWidth';
 import { wrapText } from './wrapText';
 
 const LINE_HEIGHT_EM = 1.4;

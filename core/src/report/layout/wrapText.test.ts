@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { type Font, getMaxTextWidthPx } from './textWidth';
+import { type Font, getMaxTextWidthPx } from '../../scene/textWidth';
 import { wrapText } from './wrapText';
 
 const FONT: Font = { fontSizePx: 12, fontWeight: 400 };

@@ -1,4 +1,4 @@
-import { type Font, getMaxTextWidthPx } from './textWidth';
+import { type Font, getMaxTextWidthPx } from '../../scene/textWidth';
 
 /** A word with the space before it, or one Chinese or Japanese character with its punctuation. */
 const UNBREAKABLE_RUN = / ?(?:[\u3040-\u9fff][、。，）」！？]*|[^ \u3040-\u9fff]+)/gu;

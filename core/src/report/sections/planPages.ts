@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { getPlanAreaM2 } from '../../plan/drawing';
+import { listNorthArrowShapes } from '../../plan/scene/northArrowScene';
 import { buildDrawingScene } from '../../plan/scene/planScene';
 import type { SurveyContent } from '../../records/content';
 import { formatArea } from '../../units/format';
@@ -22,7 +23,11 @@ function createPlanPage(content: SurveyContent, context: ReportContext): Drawing
     id: `plan-${content.survey.id}`,
     content,
     title: createPageTitle('Floor plan', subtitle.join(' · '), widthPx),
-    buildScene: (viewport) => buildDrawingScene({ drawing: content, symbols, units, viewport }),
+    buildScene: (viewport) =>
+      buildDrawingScene(
+        { drawing: content, symbols, units, viewport },
+        listNorthArrowShapes(content.plan, viewport),
+      ),
     details: attachHeading(
       createHeading('Marked on this plan', widthPx),
       buildPlanLegend(content, context),

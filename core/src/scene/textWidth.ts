@@ -47,7 +47,7 @@ function getCharacterWidthEm(character: string): number {
   );
 }
 
-/** Returns a width that one line of `text` does not exceed in any font that prints the report. */
+/** Returns a width that one line of `text` does not exceed in any font of the app or the report. */
 export function getMaxTextWidthPx(text: string, { fontSizePx, fontWeight }: Font): number {
   let widthEm = 0;
   for (const character of text) widthEm += getCharacterWidthEm(character);
