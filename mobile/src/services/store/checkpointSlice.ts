@@ -78,6 +78,9 @@ export const checkpointSlice = createSlice({
       const download = state.downloads[payload.projectId];
       if (download) download.cachedMediaVersion = payload.mediaVersion;
     },
+    setDatabaseEpoch: (state, { payload }: PayloadAction<string>) => {
+      state.databaseEpoch = payload;
+    },
     setLastSyncedAt: (state, { payload }: PayloadAction<number>) => {
       state.lastSyncedAt = payload;
     },
@@ -94,7 +97,6 @@ export const checkpointSlice = createSlice({
       updateChangeTimes(state, payload.edits);
     });
     builder.addCase(applySyncResponse, (state, { payload: { response, receivedAt } }) => {
-      state.databaseEpoch = response.databaseEpoch;
       state.indexCursor = response.indexCursor ?? state.indexCursor;
       state.clockOffsetMs = response.serverTime - receivedAt;
       state.recentProjectIds = response.recentProjectIds;

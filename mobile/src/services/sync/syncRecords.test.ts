@@ -208,6 +208,24 @@ describe('after the server is restored from a backup', () => {
     expect((await phone.openProject(project.id)).surveys[0].readings).toHaveLength(2);
   });
 
+  test('a device that was killed during its first sync resends what it had stored', async () => {
+    const restoreBackup = api.createBackup();
+    api.insertRecords([{ ...project, notes: 'Lost', updatedAt: Date.now() }]);
+    const device = await createTestDevice({ ...api.connection, account: ACCOUNTS.admin });
+    const { values } = device.adapters.keyValueStore;
+    const setItem = vi.spyOn(device.adapters.keyValueStore, 'setItem');
+    setItem.mockImplementation(async (key, value) => {
+      values.set(key, value);
+      if (key.includes('/index/')) setItem.mockRejectedValue(new Error('The process was killed'));
+    });
+    await expect(device.syncAll()).rejects.toThrow();
+    setItem.mockRestore();
+    restoreBackup();
+    await device.relaunchApp();
+    await device.syncAll();
+    expect(api.listRecords()[0].notes).toBe('Lost');
+  });
+
   test('a lost edit conflicts with one that was made since', async () => {
     const restoreBackup = api.createBackup();
     await saveReading(phone, 1);

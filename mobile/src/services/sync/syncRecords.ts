@@ -35,6 +35,12 @@ async function exchangePage(context: SyncContext): Promise<boolean> {
     return true;
   }
 
+  if (databaseEpoch === null) {
+    // The epoch is stored before the first version, so that a kill between them hides no restore.
+    store.dispatch(checkpointActions.setDatabaseEpoch(response.databaseEpoch));
+    await replica.flushWrites();
+  }
+
   const projectIds = uniq(
     response.records
       .filter(({ record }) => !isIndexRecord(record))
