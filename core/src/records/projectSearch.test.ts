@@ -3,15 +3,15 @@ import { expect, test } from 'vitest';
 import { createProjectSearch } from './projectSearch';
 
 const project = { clientName: 'Cañon’s Edge Trust', address: '418 St. Mary Dr, #2' };
-const searchProjects = createProjectSearch([{ project }]);
+const { findMatches } = createProjectSearch([{ project }]);
 
 test.each(['', '  ', 'CANONS', "cañon's", 'Can\u0303on', 'mary 418', 'st mary dr.', 'trust, 418'])(
   'matches the query %j',
   (query) => {
-    expect(searchProjects(query)).toEqual([{ project }]);
+    expect(findMatches(query)).toEqual([{ project }]);
   },
 );
 
 test('requires every word of the query', () => {
-  expect(searchProjects('trust elm')).toEqual([]);
+  expect(findMatches('trust elm')).toEqual([]);
 });

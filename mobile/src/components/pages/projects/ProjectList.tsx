@@ -31,14 +31,14 @@ export function ProjectList({ summaries, selectedProjectId }: ProjectListProps):
   const [isRefreshing, setIsRefreshing] = useState(false);
   const deferredQuery = useDeferredValue(query);
 
-  const searchProjects = useMemo(
+  const search = useMemo(
     () =>
       createProjectSearch(
         summaries.filter(({ project }) => filter === 'all' || project.assigneeId === memberId),
       ),
     [summaries, filter, memberId],
   );
-  const matches = useMemo(() => searchProjects(deferredQuery), [searchProjects, deferredQuery]);
+  const matches = useMemo(() => search.findMatches(deferredQuery), [search, deferredQuery]);
 
   const refreshList = (): void => {
     setIsRefreshing(true);
@@ -48,7 +48,7 @@ export function ProjectList({ summaries, selectedProjectId }: ProjectListProps):
   return (
     <>
       <View style={styles.filters}>
-        <SearchField value={query} onChangeText={setQuery} />
+        <SearchField value={query} onChangeText={setQuery} onFocus={search.prepareTexts} />
         <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
         <SyncNotice />
       </View>

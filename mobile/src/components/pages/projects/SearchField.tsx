@@ -10,9 +10,11 @@ const LABEL = 'Search client or address';
 export function SearchField({
   value,
   onChangeText,
+  onFocus,
 }: {
   value: string;
   onChangeText: (text: string) => void;
+  onFocus: () => void;
 }): ReactElement {
   return (
     <View style={styles.field}>
@@ -26,6 +28,7 @@ export function SearchField({
         returnKeyType="search"
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         style={styles.input}
       />
       {value !== '' && (
