@@ -16,8 +16,6 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'd3-',
   'internmap',
-  'flatbush',
-  'flatqueue',
   'kdbush',
   'polylabel',
   'quickselect',

@@ -1,11 +1,17 @@
-import { maxBy, minBy } from 'es-toolkit';
+import { maxBy, memoize, minBy } from 'es-toolkit';
 
-import { type Bounds, expandBounds, getBounds, isPointInBounds } from '../geometry/bounds';
+import {
+  type Bounds,
+  expandBounds,
+  getBounds,
+  isPointInBounds,
+  translateBounds,
+} from '../geometry/bounds';
 import type { UnitSystem } from '../records/company';
 import type { Point } from '../records/fields';
 import { createLabel, estimateLabelBounds, removeOverlappingLabels } from '../scene/labels';
 import type { CirclePrimitive, Scene } from '../scene/primitives';
-import { convertToScreen, type Viewport } from '../scene/viewport';
+import { convertToScreen, getScreenBounds, type Viewport } from '../scene/viewport';
 import { PALETTE } from '../theme/palette';
 import {
   type ColorScale,
@@ -31,10 +37,18 @@ interface ReadingsSceneOptions {
   units: UnitSystem;
 }
 
+interface ChipStyle {
+  text: string;
+  fill: string;
+  textColor: string;
+  /** Relative to the chip's centre. */
+  bounds: Bounds;
+}
+
 interface ReadingChip {
   elevation: NodeElevation;
   center: Point;
-  text: string;
+  style: ChipStyle;
   bounds: Bounds;
   /** Of two overlapping labels, the one with the higher priority is kept. */
   priority: number;
@@ -51,12 +65,18 @@ function buildWarningBadge(center: Point, text: string): Scene {
   ];
 }
 
-function buildChipScene(
-  { elevation, center, text, bounds }: ReadingChip,
-  scale: ColorScale,
-): Scene {
-  const { valueMm, isExcluded } = elevation;
-  const textColor = isExcluded ? PALETTE.secondaryText : getScaleTextColor(scale, valueMm);
+function createChipStyle(valueMm: number, scale: ColorScale, units: UnitSystem): ChipStyle {
+  const text = formatElevationValue(valueMm, units);
+  return {
+    text,
+    fill: getScaleColor(scale, valueMm),
+    textColor: getScaleTextColor(scale, valueMm),
+    bounds: expandBounds(estimateLabelBounds(text, { x: 0, y: 0 }, FONT_SIZE), CHIP_PADDING_PX),
+  };
+}
+
+function buildChipScene({ elevation: { isExcluded }, center, style, bounds }: ReadingChip): Scene {
+  const textColor = isExcluded ? PALETTE.secondaryText : style.textColor;
   return [
     {
       type: 'rect',
@@ -65,9 +85,9 @@ function buildChipScene(
       width: bounds.maxX - bounds.minX,
       height: bounds.maxY - bounds.minY,
       rx: 6,
-      fill: isExcluded ? PALETTE.background : getScaleColor(scale, valueMm),
+      fill: isExcluded ? PALETTE.background : style.fill,
     },
-    ...createLabel(text, center, { fontSize: FONT_SIZE, fill: textColor }),
+    ...createLabel(style.text, center, { fontSize: FONT_SIZE, fill: textColor }),
   ];
 }
 
@@ -95,8 +115,9 @@ export function buildReadingsScene(
   const extremes = [maxBy, minBy].map((pick) => pick(included, ({ valueMm }) => valueMm));
   const valuesMm = included.map(({ valueMm }) => valueMm);
   const scale = createElevationScale(valuesMm, contourIntervalMm);
-  const screenBounds = { minX: 0, minY: 0, maxX: viewport.widthPx, maxY: viewport.heightPx };
-  const visibleBounds = expandBounds(screenBounds, 2 * FONT_SIZE);
+  // Readings are typed in steps of 0.1 in or 1 mm, so most share their value with others.
+  const getStyle = memoize((valueMm: number) => createChipStyle(valueMm, scale, units));
+  const visibleBounds = expandBounds(getScreenBounds(viewport), 2 * FONT_SIZE);
   const isVisible = (point: Point): boolean =>
     isPointInBounds(convertToScreen(point, viewport), visibleBounds);
 
@@ -107,12 +128,12 @@ export function buildReadingsScene(
     .filter((elevation) => elevation.reading && isVisible(elevation))
     .map((elevation): ReadingChip => {
       const center = convertToScreen(elevation, viewport);
-      const text = formatElevationValue(elevation.valueMm, units);
-      const bounds = expandBounds(estimateLabelBounds(text, center, FONT_SIZE), CHIP_PADDING_PX);
+      const style = getStyle(elevation.valueMm);
+      const bounds = translateBounds(style.bounds, center);
       const priority =
         (grid.outlierNodeIds.has(elevation.nodeId) ? OUTLIER_PRIORITY : 0) +
         (extremes.includes(elevation) ? EXTREME_PRIORITY : 0);
-      return { elevation, center, text, bounds, priority };
+      return { elevation, center, style, bounds, priority };
     })
     .sort(compareChips);
   const obstacles = referenceCenters.map((center) =>
@@ -126,10 +147,8 @@ export function buildReadingsScene(
       .flatMap((node) => buildUnmeasuredNodeScene(node, convertToScreen(node, viewport), grid)),
     ...chips
       .filter((chip) => !labeledChips.has(chip))
-      .map(({ center, elevation }) =>
-        createDot(center, 3, getScaleColor(scale, elevation.valueMm)),
-      ),
-    ...[...labeledChips].flatMap((chip) => buildChipScene(chip, scale)),
+      .map(({ center, style }) => createDot(center, 3, style.fill)),
+    ...[...labeledChips].flatMap(buildChipScene),
     ...chips
       .filter(({ elevation }) => grid.outlierNodeIds.has(elevation.nodeId))
       .flatMap(({ bounds }) => buildWarningBadge({ x: bounds.maxX, y: bounds.minY - 2 }, '!')),

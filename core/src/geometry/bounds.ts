@@ -30,6 +30,10 @@ export function expandBounds({ minX, minY, maxX, maxY }: Bounds, margin: number)
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }
 
+export function translateBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): Bounds {
+  return { minX: minX + x, minY: minY + y, maxX: maxX + x, maxY: maxY + y };
+}
+
 export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }

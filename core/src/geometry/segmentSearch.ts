@@ -1,4 +1,4 @@
-import Flatbush from 'flatbush';
+import RBush from 'rbush';
 
 import type { Point } from '../records/fields';
 import { type Bounds, expandBounds, getBounds } from './bounds';
@@ -9,15 +9,10 @@ export type SegmentSearch = (point: Point, radiusM: number) => Segment[];
 
 /** Returns a function that lists the indexes of the `segments` whose bounding box touches `bounds`. */
 export function indexSegmentBounds(segments: readonly Segment[]): (bounds: Bounds) => number[] {
-  // Flatbush throws for 0 items.
-  if (segments.length === 0) return () => [];
-  const index = new Flatbush(segments.length);
-  for (const { start, end } of segments) {
-    const { minX, minY, maxX, maxY } = getBounds([start, end]);
-    index.add(minX, minY, maxX, maxY);
-  }
-  index.finish();
-  return ({ minX, minY, maxX, maxY }) => index.search(minX, minY, maxX, maxY);
+  const tree = new RBush<Bounds & { index: number }>().load(
+    segments.map(({ start, end }, index) => ({ index, ...getBounds([start, end]) })),
+  );
+  return (bounds) => tree.search(bounds).map(({ index }) => index);
 }
 
 export function createSegmentSearch(segments: readonly Segment[]): SegmentSearch {

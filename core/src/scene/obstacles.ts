@@ -46,6 +46,8 @@ function projectShape(
 
 function hasSeparatingEdge(shape: Shape, other: Shape): boolean {
   return listPolygonEdges(shape.points).some(({ start, end }) => {
+    // The search of the tree has already found an overlap along both screen axes.
+    if (start.x === end.x || start.y === end.y) return false;
     const first = projectShape(shape, end.y - start.y, start.x - end.x);
     const second = projectShape(other, end.y - start.y, start.x - end.x);
     return first.max < second.min || second.max < first.min;

@@ -20,6 +20,10 @@ export interface Viewport extends Size {
   originYPx: number;
 }
 
+export function getScreenBounds({ widthPx, heightPx }: Size): Bounds {
+  return { minX: 0, minY: 0, maxX: widthPx, maxY: heightPx };
+}
+
 export function convertToScreen(point: Point, viewport: Viewport): Point {
   return {
     x: point.x * viewport.pxPerM + viewport.originXPx,

@@ -7,7 +7,7 @@ import type { ItemLabel } from '../plan/scene/labelLayout';
 import { convertAllToScreen } from '../plan/scene/screenPoints';
 import type { Point } from '../records/fields';
 import { estimateLabelBounds, removeOverlappingLabels } from '../scene/labels';
-import { convertToScreen, type Viewport } from '../scene/viewport';
+import { convertToScreen, getScreenBounds, type Viewport } from '../scene/viewport';
 import { PALETTE } from '../theme/palette';
 import { formatElevationValue } from '../units/format';
 import type { AnnotationStyle } from './keyPoints';
@@ -62,7 +62,7 @@ export function listValueLabels(
   const pitchM = Math.ceil(minPitchPx / viewport.pxPerM / gridSpacingM) * gridSpacingM;
   const isOnPitch = (coordinateM: number): boolean =>
     Math.abs(coordinateM - Math.round(coordinateM / pitchM) * pitchM) <= GRID_TOLERANCE_M;
-  const view = { minX: 0, minY: 0, maxX: viewport.widthPx, maxY: viewport.heightPx };
+  const view = getScreenBounds(viewport);
   const candidates = points
     .map((point) => {
       const anchor = convertToScreen(point, viewport);

@@ -1,6 +1,6 @@
 import polylabel from 'polylabel';
 
-import { getBounds } from '../../geometry/bounds';
+import { areBoundsOverlapping, getBounds } from '../../geometry/bounds';
 import {
   convertToCoordinatePairs,
   isPointInPolygon,
@@ -9,7 +9,7 @@ import {
 import type { PlanItem } from '../../records/planItem';
 import { createObstacleIndex, createSegmentShape } from '../../scene/obstacles';
 import { buildPolygonPath, type Scene } from '../../scene/primitives';
-import type { Viewport } from '../../scene/viewport';
+import { getScreenBounds, type Viewport } from '../../scene/viewport';
 import { PALETTE } from '../../theme/palette';
 import { filterItemsByKind } from '../drawing';
 import {
@@ -40,11 +40,13 @@ export function buildRoomsScene(
   });
 }
 
-/** Lists the names that fit inside their rooms at this zoom. */
+/** Lists the names of the rooms in view that fit inside them at this zoom. */
 export function listRoomLabels(planItems: readonly PlanItem[], viewport: Viewport): ItemLabel[] {
   return filterItemsByKind(planItems, 'room').flatMap((room) => {
     const polygon = convertAllToScreen(room.points, viewport);
-    const { minX, maxX } = getBounds(polygon);
+    const bounds = getBounds(polygon);
+    if (!areBoundsOverlapping(bounds, getScreenBounds(viewport))) return [];
+    const { minX, maxX } = bounds;
     const lines = wrapLabelText(room.label, FONT_SIZE_PX, maxX - minX);
     const { widthPx, heightPx } = estimateLinesSize(lines, FONT_SIZE_PX);
     if (lines.length === 0 || widthPx > maxX - minX) return [];

@@ -6,7 +6,7 @@ import {
 } from '@levelmark/core';
 
 import type { ReplicaState } from '../store/createReplicaStore';
-import { PROJECT_PARTITION_NAME } from '../store/partitions';
+import { listPartitionRecords, PROJECT_PARTITION_NAME } from '../store/partitions';
 import { selectIndexedProject, selectIsOnDevice } from '../store/projectSelectors';
 
 export interface DueFetch extends Coordinates {
@@ -24,9 +24,7 @@ export function selectDueFetches(state: ReplicaState): DueFetch[] {
 
     const { project, surveys } = indexed;
     const site = getProjectCoordinates(project);
-    const records = Object.values(partitions[PROJECT_PARTITION_NAME] ?? {}).map(
-      ({ record }) => record,
-    );
+    const records = listPartitionRecords(partitions[PROJECT_PARTITION_NAME]);
     const history = { project, siteConditions: filterRecordsByType(records, 'siteConditions') };
     return site && isSiteFetchDue(history, surveys)
       ? [{ ...site, projectId, surveyCount: surveys.length }]

@@ -4,18 +4,13 @@ import {
   type ProjectContent,
   type Survey,
   type SurveyContent,
-  type SyncedRecord,
 } from '@levelmark/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 
 import type { ReplicaState } from './createReplicaStore';
-import { type Partition, PROJECT_PARTITION_NAME } from './partitions';
+import { listPartitionRecords, type Partition, PROJECT_PARTITION_NAME } from './partitions';
 import { selectIndexedProject, selectIsOnDevice, selectProject } from './projectSelectors';
-
-function listRecords(partition: Partition = {}): SyncedRecord[] {
-  return Object.values(partition).map(({ record }) => record);
-}
 
 /** Takes each field of `next` from `previous` where the two are equal. */
 function reuseEqualFields<Value extends object>(next: Value, previous: Value | undefined): Value {
@@ -38,7 +33,7 @@ export function createContentSelector(
   const getSurveyContent = weakMapMemoize(
     (survey: Survey, partition: Partition | undefined): SurveyContent =>
       reuseEqualFields(
-        buildSurveyContent(survey, listRecords(partition)),
+        buildSurveyContent(survey, listPartitionRecords(partition)),
         previous?.surveys.find((content) => content.survey.id === survey.id),
       ),
   );
@@ -53,7 +48,7 @@ export function createContentSelector(
     (project, surveys, partitions) => {
       if (!project || !surveys || !partitions) return undefined;
       const content = {
-        ...buildProjectContent(project, listRecords(partitions[PROJECT_PARTITION_NAME])),
+        ...buildProjectContent(project, listPartitionRecords(partitions[PROJECT_PARTITION_NAME])),
         surveys: surveys.map((survey) => getSurveyContent(survey, partitions[survey.id])),
       };
       previous = reuseEqualFields(content, previous);

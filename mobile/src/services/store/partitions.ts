@@ -44,6 +44,15 @@ export function findProjectEntry(
   return records.index[getIndexPartitionName(projectId)]?.[projectId];
 }
 
+/** Enumerating thousands of keys is slow, and several selectors read each version of a partition. */
+export const listPartitionEntries = weakMapMemoize((partition: Partition): readonly RecordEntry[] =>
+  Object.values(partition),
+);
+
+export function listPartitionRecords(partition: Partition = {}): SyncedRecord[] {
+  return listPartitionEntries(partition).map(({ record }) => record);
+}
+
 export function listEntries(partitions: Partitions = {}): RecordEntry[] {
   return Object.values(partitions).flatMap((partition) => Object.values(partition));
 }
@@ -58,7 +67,7 @@ export function listProjectEntries(records: RecordsState, projectId: string): Re
 }
 
 const filterLocalWork = weakMapMemoize((partition: Partition) =>
-  Object.values(partition).filter(hasLocalWork),
+  listPartitionEntries(partition).filter(hasLocalWork),
 );
 
 export function listLocalWork(partitions: Partitions = {}): RecordEntry[] {

@@ -3,7 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { ReplicaState } from './createReplicaStore';
 import { isProjectDeleted, type ProjectSyncState, type RecordEntry } from './entry';
-import { getIndexPartitionName, type Partition } from './partitions';
+import { getIndexPartitionName, listPartitionEntries, type Partition } from './partitions';
 import { selectProjectSyncStates } from './syncSelectors';
 
 export interface ProjectSummary {
@@ -23,7 +23,7 @@ export interface IndexedProject {
 }
 
 const indexProjects = weakMapMemoize((partition: Partition) => {
-  const entries = Object.values(partition);
+  const entries = listPartitionEntries(partition);
   const projects = new Map<string, IndexedProject>();
   for (const entry of entries) {
     const project = entry.record;

@@ -15,7 +15,7 @@ import { saveEdits } from './actions';
 import type { ReplicaState, ReplicaStore } from './createReplicaStore';
 import type { RecordEntry } from './entry';
 import type { LocalEdit } from './entryTransitions';
-import { findEntry, getPartitionName, type RecordsState } from './partitions';
+import { findEntry, getPartitionName, listPartitionRecords, type RecordsState } from './partitions';
 
 interface SaveOptions {
   /** The device's time. */
@@ -31,9 +31,7 @@ function listSiblingRecords(
   const partitions = edit
     .filter((record) => !isIndexRecord(record))
     .map((record) => content[record.projectId]?.[getPartitionName(record)]);
-  return uniq(partitions).flatMap((partition) =>
-    Object.values(partition ?? {}).map(({ record }) => record),
-  );
+  return uniq(partitions).flatMap((partition) => listPartitionRecords(partition));
 }
 
 /** Detects a form that stayed open while a pull replaced its record: the edit still has the old `updatedAt`. */
