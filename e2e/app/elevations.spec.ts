@@ -18,7 +18,7 @@ import {
   tapButton,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { startPlanDrag, tapPlan } from '../support/plan';
+import { dragOnPlan, getPagePosition, startPlanDrag, tapPlan } from '../support/plan';
 import { listEntryKeys, startFollowUp, typeEntry } from '../support/readings';
 
 async function setReference(page: Page, positionFt: [number, number]): Promise<void> {
@@ -111,6 +111,18 @@ test.describe('a first survey', () => {
     await typeEntry(page, '59.7');
 
     await expect(getVisibleText(page, /^3 of \d+ · −0.2 to \+0.1 in$/)).toBeVisible();
+  });
+
+  test('keeps the selected point in view when the canvas shrinks', async ({ page }) => {
+    await tapPlan(page, [15, 0]);
+    await dragOnPlan(page, [17, 2], [17, 10]);
+
+    await page.setViewportSize({ width: 390, height: 600 });
+
+    const buttonBox = await getButton(page, 'Hide keypad').boundingBox();
+    await expect
+      .poll(async () => (await getPagePosition(page, [15, 0]))[1])
+      .toBeLessThan(buttonBox?.y ?? 0);
   });
 
   test('a long press adds a point between the grid nodes', async ({ page }) => {

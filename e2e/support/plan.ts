@@ -29,7 +29,10 @@ export async function typeWalls(
   }
 }
 
-async function getPagePosition(page: Page, [xFt, yFt]: PositionFt): Promise<[number, number]> {
+export async function getPagePosition(
+  page: Page,
+  [xFt, yFt]: PositionFt,
+): Promise<[number, number]> {
   return page
     .getByTestId('canvas-transform')
     .last()

@@ -8,6 +8,7 @@ import {
   type Point,
 } from '@levelmark/core';
 import { clamp } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
@@ -22,10 +23,11 @@ export function useFollowNode(selectedNode: PlanNode | undefined): (node: Point)
   const { content, canvas } = useWorkspace();
   const { gridSpacingM } = content.survey;
   const { viewport } = canvas;
+  const isKeypadOpen = canTakeReading(content.survey, selectedNode);
   // On a phone, the canvas shrinks when the keypad opens below it.
-  const isHeightKnown = useIsWideLayout() || canTakeReading(content.survey, selectedNode);
+  const isHeightKnown = useIsWideLayout() || isKeypadOpen;
 
-  return (node) => {
+  const followNode = (node: Point): void => {
     const clearBounds = {
       minX: INSET_PX.x,
       minY: INSET_PX.y,
@@ -48,4 +50,12 @@ export function useFollowNode(selectedNode: PlanNode | undefined): (node: Point)
       pxPerM,
     );
   };
+
+  // A notice above the keypad, or a rotation, resizes the canvas after the node was selected.
+  const handleResize = useEffectEvent(() => {
+    if (selectedNode && isKeypadOpen) followNode(selectedNode);
+  });
+  useEffect(() => handleResize(), [viewport.widthPx, viewport.heightPx]);
+
+  return followNode;
 }
