@@ -81,3 +81,5 @@ export const OPACITIES = { pressed: 0.6, disabled: 0.4 } as const;
 
 /** Caps the system's text size in controls whose size is fixed, such as keys and tabs. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
+/** Caps it in buttons and figures, which grow with their text but share a row. */
+export const MAX_INLINE_FONT_SCALE = 1.5;

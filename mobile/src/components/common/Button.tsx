@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { COLORS, MAX_INLINE_FONT_SCALE, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -33,6 +34,7 @@ export function Button({
   isDisabled = false,
   style,
 }: ButtonProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -43,10 +45,11 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isLoading && <ActivityIndicator color={color} aria-hidden />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={color} />}
+      {!isLoading && !hasLargeText && icon && <Icon name={icon} size={20} color={color} />}
       <AppText
         variant={variant === 'link' ? 'label' : 'bodyStrong'}
         color={color}
+        maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { MAX_INLINE_FONT_SCALE, SPACING } from '../../constants/theme';
 import { AppText } from './AppText';
 
 interface FigureProps {
@@ -12,8 +12,12 @@ interface FigureProps {
 export function Figure({ label, value }: FigureProps): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-      <AppText variant="caption">{label}</AppText>
-      <AppText variant="figure">{value}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}>
+        {label}
+      </AppText>
+      <AppText variant="figure" maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}>
+        {value}
+      </AppText>
     </View>
   );
 }

@@ -42,7 +42,12 @@ export function KeypadDisplay({
         </AppText>
         <View style={styles.caret} />
         {unit !== undefined && (
-          <AppText variant="bodyStrong" color={COLORS.secondaryText} style={styles.unit}>
+          <AppText
+            variant="bodyStrong"
+            color={COLORS.secondaryText}
+            maxFontSizeMultiplier={1}
+            style={styles.unit}
+          >
             {unit}
           </AppText>
         )}

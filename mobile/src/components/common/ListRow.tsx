@@ -1,7 +1,9 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
@@ -14,11 +16,21 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => void;
 }
 
-export function ListRow({ value, trailing, onPress, ...contentProps }: ListRowProps): ReactElement {
+export function ListRow({
+  subtitle,
+  value,
+  trailing,
+  onPress,
+  ...contentProps
+}: ListRowProps): ReactElement {
   const hasChevron = onPress !== undefined && trailing === undefined;
+  const isStacked = useHasLargeText();
   const content = (
-    <RowContent {...contentProps}>
-      {value !== undefined && (
+    <RowContent
+      {...contentProps}
+      subtitle={isStacked ? compact([value, subtitle]).join('\n') : subtitle}
+    >
+      {value !== undefined && !isStacked && (
         <AppText variant="secondary" style={styles.value}>
           {value}
         </AppText>

@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  MAX_CONTROL_FONT_SCALE,
-  RADII,
-  SIZES,
-  SPACING,
-  type Tone,
-  TONE_COLORS,
-} from '../../constants/theme';
+import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '../../constants/theme';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,8 +15,8 @@ const TONE_ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle-outline',
 };
 
-/** With large text, a longer message takes the full width and its action goes below it. */
-const MAX_INLINE_MESSAGE_LENGTH = 40;
+/** With large text, the action goes below the message when the two together are longer. */
+const MAX_INLINE_TEXT_LENGTH = 36;
 
 interface NoticeProps {
   message: string;
@@ -40,9 +34,8 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { text, fill } = TONE_COLORS[tone];
-  const { fontScale } = useWindowDimensions();
-  const isStacked =
-    fontScale > MAX_CONTROL_FONT_SCALE && message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const textLength = message.length + (action?.label.length ?? 0);
+  const isStacked = useHasLargeText() && textLength > MAX_INLINE_TEXT_LENGTH;
   const actionButton = action && (
     <Touchable
       onPress={() => action.onPress()}

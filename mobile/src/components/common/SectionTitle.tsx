@@ -16,7 +16,7 @@ export function SectionTitle({ isFlush = false, children }: SectionTitleProps): 
       role="heading"
       variant="label"
       color={COLORS.secondaryText}
-      style={!isFlush && styles.title}
+      style={isFlush ? styles.flush : styles.inset}
     >
       {children}
     </AppText>
@@ -24,5 +24,6 @@ export function SectionTitle({ isFlush = false, children }: SectionTitleProps): 
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: SPACING.xs },
+  inset: { paddingHorizontal: SPACING.xs },
+  flush: { paddingTop: SPACING.sm },
 });

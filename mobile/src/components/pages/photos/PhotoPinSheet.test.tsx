@@ -36,7 +36,7 @@ it('links to the system settings when camera access is denied', async () => {
   adapters = createMemoryAdapters({ isCameraDenied: true });
   await openPinSheet();
   await pressButton('Take photo');
-  await pressButton('Open settings');
+  await pressButton('Open Settings');
   expect(adapters.sharedItems).toEqual(['app-settings:']);
 });
 

@@ -101,7 +101,7 @@ export function PhotoPinSheet({ pin: storedPin, onClose }: PhotoPinSheetProps): 
           icon="camera-off-outline"
           title="Camera access is off"
           message="Allow it in Settings, or choose a photo from your library."
-          action={{ label: 'Open settings', onPress: () => void sharing.openSystemSettings() }}
+          action={{ label: 'Open Settings', onPress: () => void sharing.openSystemSettings() }}
         />
       )}
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}

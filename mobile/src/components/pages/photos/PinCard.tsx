@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { COLORS, MAX_CONTROL_FONT_SCALE, RADII, SPACING } from '../../../constants/theme';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Chip } from '../../common/Chip';
@@ -29,7 +29,11 @@ export function PinCard({ content, pin, photos, onOpenPhoto }: PinCardProps): Re
     <Card>
       <View style={styles.header}>
         <View style={styles.number}>
-          <AppText variant="label" color={COLORS.surface}>
+          <AppText
+            variant="label"
+            color={COLORS.surface}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {pin.pinNumber}
           </AppText>
         </View>
@@ -62,7 +66,9 @@ const styles = StyleSheet.create({
   header: { marginRight: -SPACING.sm, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   number: {
     minWidth: 28,
-    padding: SPACING.xs,
+    minHeight: 28,
+    paddingHorizontal: SPACING.xs,
+    justifyContent: 'center',
     alignItems: 'center',
     borderRadius: RADII.pill,
     backgroundColor: COLORS.brand,

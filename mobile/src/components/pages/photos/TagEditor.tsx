@@ -49,7 +49,7 @@ export function TagEditor({
     <>
       <TextField
         label="Tags"
-        placeholder="Type a tag, or tap one below"
+        placeholder="Type or tap a tag"
         value={text}
         error={error}
         maxLength={LIMITS.nameLength}

@@ -2,6 +2,7 @@ import { describeSelectedElement, filterItemsByKind, type SelectedElement } from
 import { memo, type ReactElement } from 'react';
 
 import { useCompanyData, useUnits } from '../../../services/hooks';
+import { EmptyState } from '../../common/EmptyState';
 import type { IconName } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
 import { PanelList } from '../../layout/PanelList';
@@ -14,7 +15,7 @@ type MarkupElement = Extract<SelectedElement, { type: 'item' | 'pin' }>;
 export const MarkupList = memo(function MarkupList({
   dispatch,
   setSheetName,
-}: Pick<PlanEditor, 'dispatch' | 'setSheetName'>): ReactElement | null {
+}: Pick<PlanEditor, 'dispatch' | 'setSheetName'>): ReactElement {
   const { plan, planItems, photoPins } = useWorkspace().content;
   const { symbols } = useCompanyData();
   const units = useUnits();
@@ -38,6 +39,14 @@ export const MarkupList = memo(function MarkupList({
     ...renderItemRows('note', 'note-text-outline'),
     ...renderItemRows('room', 'floor-plan'),
   ];
-  if (rows.length === 0) return null;
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon="floor-plan"
+        title="Nothing marked yet"
+        message="The rooms, cracks, notes and photo pins you add are listed here."
+      />
+    );
+  }
   return <PanelList title="On this plan">{rows}</PanelList>;
 });

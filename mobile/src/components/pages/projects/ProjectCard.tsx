@@ -8,6 +8,7 @@ import { SurveyThumbnail } from '../../canvas/SurveyThumbnail';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
+import { useHasLargeText } from '../../layout/useHasLargeText';
 import { SyncBadge } from '../sync/SyncBadge';
 
 const THUMBNAIL_SIZE = { widthPx: 76, heightPx: 76 };
@@ -34,6 +35,7 @@ export const ProjectCard = memo(function ProjectCard({
   onOpen,
 }: ProjectCardProps): ReactElement {
   const content = useLatestSurveyContent(project.id);
+  const lineCount = useHasLargeText() ? 2 : 1;
   return (
     <Card onPress={() => onOpen(project.id)} style={[styles.card, isSelected && styles.selected]}>
       <View style={styles.thumbnail}>
@@ -44,10 +46,10 @@ export const ProjectCard = memo(function ProjectCard({
         )}
       </View>
       <View style={styles.details}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={lineCount}>
           {project.clientName}
         </AppText>
-        <AppText variant="secondary" numberOfLines={1}>
+        <AppText variant="secondary" numberOfLines={lineCount}>
           {project.address || 'No address'}
         </AppText>
         <View style={styles.status}>

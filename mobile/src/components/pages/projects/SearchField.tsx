@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { COLORS, FONTS, RADII, SPACING, TEXT_STYLES } from '../../../constants/theme';
+import {
+  COLORS,
+  FONTS,
+  MAX_INLINE_FONT_SCALE,
+  RADII,
+  SPACING,
+  TEXT_STYLES,
+} from '../../../constants/theme';
 import { Icon } from '../../common/Icon';
 import { IconButton } from '../../common/IconButton';
 
@@ -24,6 +31,7 @@ export function SearchField({
         aria-label={LABEL}
         placeholder={LABEL}
         placeholderTextColor={COLORS.secondaryText}
+        maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}
         autoCorrect={false}
         returnKeyType="search"
         value={value}

@@ -14,8 +14,8 @@ import { useCompanyData, useUnits } from '../../../services/hooks';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionTitle } from '../../common/SectionTitle';
 import { Sheet } from '../../common/Sheet';
+import { PanelList } from '../../layout/PanelList';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { WorkspaceLayout } from '../workspace/WorkspaceLayout';
@@ -66,6 +66,15 @@ export function TopoMode(): ReactElement {
     return topo.kind === 'change' ? formatComparisonPeriod(comparison) : `Elevations on ${date}`;
   };
 
+  const reportButton = (
+    <Button
+      variant="outlined"
+      icon="file-document-outline"
+      label="Make the report"
+      onPress={() => navigation.navigate('Report', { projectId: content.survey.projectId })}
+    />
+  );
+
   const renderPanel = (): ReactElement => {
     if (comparison)
       return (
@@ -90,12 +99,7 @@ export function TopoMode(): ReactElement {
             onPress={startComparison}
           />
         ) : (
-          <Button
-            variant="outlined"
-            icon="file-document-outline"
-            label="Make the report"
-            onPress={() => navigation.navigate('Report', { projectId: content.survey.projectId })}
-          />
+          !isWideLayout && reportButton
         )}
       </>
     );
@@ -117,8 +121,10 @@ export function TopoMode(): ReactElement {
             {renderPanel()}
             {isWideLayout && (
               <>
-                <SectionTitle isFlush>Layers</SectionTitle>
-                <LayerSwitches />
+                <PanelList title="Layers">
+                  <LayerSwitches />
+                </PanelList>
+                {reportButton}
               </>
             )}
           </>

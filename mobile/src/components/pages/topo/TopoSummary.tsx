@@ -10,12 +10,17 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../../constants/theme';
+import { MAX_INLINE_FONT_SCALE, SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
 import { FullWidthScene } from '../../canvas/FullWidthScene';
 import { AppText } from '../../common/AppText';
 import { Figure, FigureRow } from '../../common/Figure';
 import { Notice } from '../../common/Notice';
+
+const LEGEND_TEXT_PROPS = {
+  variant: 'caption',
+  maxFontSizeMultiplier: MAX_INLINE_FONT_SCALE,
+} as const;
 
 /** The key figures of `topo` above its legend. */
 export function TopoSummary({ topo }: { topo: Topo }): ReactElement {
@@ -37,11 +42,11 @@ export function TopoSummary({ topo }: { topo: Topo }): ReactElement {
             buildScene={({ widthPx }) => buildLegendBarScene(topo.scale, widthPx)}
           />
           <View aria-hidden style={styles.labels}>
-            <AppText variant="caption" style={styles.low}>
+            <AppText {...LEGEND_TEXT_PROPS} style={styles.low}>
               {low}
             </AppText>
-            <AppText variant="caption">0</AppText>
-            <AppText variant="caption" style={styles.high}>
+            <AppText {...LEGEND_TEXT_PROPS}>0</AppText>
+            <AppText {...LEGEND_TEXT_PROPS} style={styles.high}>
               {high}
             </AppText>
           </View>

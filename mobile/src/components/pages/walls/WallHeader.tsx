@@ -2,7 +2,7 @@ import { formatProfileType, formatWallName, type WallProfileHistory } from '@lev
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING } from '../../../constants/theme';
+import { COLORS, MAX_INLINE_FONT_SCALE, SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
@@ -31,13 +31,19 @@ export function WallHeader({
   const content = (
     <>
       <View style={styles.text}>
-        <AppText role="heading" variant="title">
+        <AppText maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE} role="heading" variant="title">
           {formatWallName(history)}
         </AppText>
-        <AppText variant="secondary" color={COLORS.text}>
+        <AppText
+          maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}
+          variant="secondary"
+          color={COLORS.text}
+        >
           {formatProfileType(history.profile, units)}
         </AppText>
-        <AppText variant="caption">{caption}</AppText>
+        <AppText maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE} variant="caption">
+          {caption}
+        </AppText>
       </View>
       <Button variant="link" {...action} style={styles.action} />
     </>

@@ -12,7 +12,7 @@ import {
   type WallProfileHistory,
 } from '@levelmark/core';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
@@ -25,6 +25,9 @@ import { useWorkspace } from '../workspace/useWorkspace';
 import { PROFILE_TYPE_ICONS, ProfileTypeSheet } from './ProfileTypeSheet';
 import { WallsCanvas } from './WallsCanvas';
 import { WallsLayout } from './WallsLayout';
+
+// Two and a half rows, so that the list shows that it scrolls.
+const PHONE_LIST_HEIGHT = 143;
 
 interface WallPickerViewProps {
   earlierSurveys: readonly SurveyContent[];
@@ -48,6 +51,7 @@ export function WallPickerView({
   const { content } = useWorkspace();
   const units = useUnits();
   const isWideLayout = useIsWideLayout();
+  const { fontScale } = useWindowDimensions();
   const { outline, isScaled } = content.plan;
   const histories = [
     ...listWallProfileHistories(content, earlierSurveys),
@@ -92,7 +96,7 @@ export function WallPickerView({
   const panel = isWideLayout ? (
     <PanelList>{rows}</PanelList>
   ) : (
-    <ScrollView nestedScrollEnabled style={styles.compactList}>
+    <ScrollView nestedScrollEnabled style={{ maxHeight: PHONE_LIST_HEIGHT * fontScale }}>
       {rows}
     </ScrollView>
   );
@@ -113,7 +117,5 @@ export function WallPickerView({
 }
 
 const styles = StyleSheet.create({
-  walls: { marginTop: SPACING.lg },
-  // Two and a half rows, so that the list shows that it scrolls.
-  compactList: { maxHeight: 143 },
+  walls: { marginTop: SPACING.sm },
 });
