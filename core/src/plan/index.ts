@@ -8,7 +8,13 @@ export { findSelectedElement, type SelectedElement } from './editor/selection';
 export * from './editor/texts';
 export type * from './editor/types';
 export { DOOR_WIDTH_RANGE_MM, flipDoorSwing, getDoorWidthM, resizeDoor } from './edits/doors';
-export { COMMON_ROOM_NAMES, getUnusedRoomName, rotateSymbol } from './edits/items';
+export {
+  COMMON_ROOM_NAMES,
+  createPhotoPin,
+  getNextCrackLabel,
+  getUnusedRoomName,
+  rotateSymbol,
+} from './edits/items';
 export { buildDoorsScene } from './scene/doorsScene';
 export * from './scene/editorScene';
 export { buildPhotoPinsScene, buildSymbolsScene } from './scene/markersScene';

@@ -48,6 +48,9 @@ const totals = [
   formatCount(getTotal('photoCount'), 'photo'),
   formatCount(getTotal('conflictCount'), 'conflict copy', 'conflict copies'),
   formatCount(getTotal('killCount'), 'kill'),
+  formatCount(getTotal('deletionCount'), 'project or survey deletion'),
+  formatCount(getTotal('evictionCount'), 'eviction'),
+  formatCount(getTotal('serverRestoreCount'), 'server restore'),
 ];
 console.log(
   `${passedRuns.length} of ${formatCount(options['run-count'], 'run')} passed: ${totals.join(', ')}`,

@@ -11,7 +11,22 @@ export interface EditLog {
   acceptedNumbers: number[];
   /** The conflict copies that a member saw and dismissed. */
   dismissedNumbers: number[];
+  /** The edits that neither the backup nor a device held when the server was restored. */
+  unrecoverableNumbers: number[];
+  /** Each decision to delete a project or survey, with the edits in it that the device held. */
+  deletions: { recordId: string; seenNumbers: number[] }[];
   acceptedMediaIds: string[];
+}
+
+export function createEditLog(): EditLog {
+  return {
+    replacedNumbers: [],
+    acceptedNumbers: [],
+    dismissedNumbers: [],
+    unrecoverableNumbers: [],
+    deletions: [],
+    acceptedMediaIds: [],
+  };
 }
 
 export function readEditNumber(record: SyncedRecord): number {
@@ -22,6 +37,8 @@ export function readEditNumber(record: SyncedRecord): number {
       return Number(record.referenceNote);
     case 'photoPin':
       return Number(record.caption);
+    case 'planItem':
+      return Number(record.text);
     case 'reading':
       return record.valueMm * EDITS_PER_MM;
     default:
@@ -37,6 +54,8 @@ export function writeEditNumber(record: SyncedRecord, editNumber: number): Synce
       return { ...record, referenceNote: String(editNumber) };
     case 'photoPin':
       return { ...record, caption: String(editNumber) };
+    case 'planItem':
+      return { ...record, text: String(editNumber) };
     case 'reading':
       return { ...record, valueMm: editNumber / EDITS_PER_MM };
     default:
@@ -49,6 +68,7 @@ export function listLostEdits(log: EditLog, retainedRecords: readonly SyncedReco
   const accountedNumbers = new Set([
     ...retainedRecords.map(readEditNumber),
     ...log.dismissedNumbers,
+    ...log.unrecoverableNumbers,
   ]);
   // Iterating a set also visits the items that are added meanwhile.
   for (const editNumber of accountedNumbers) {

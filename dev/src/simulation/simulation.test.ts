@@ -26,3 +26,12 @@ test('fails when the server withholds the loser of a conflict', async () => {
   };
   await expect(simulator.runSeed(1, sendWithoutLosers)).rejects.toThrow('Accepted edits were lost');
 });
+
+test('fails when a deletion is sent without seenVersions', async () => {
+  const sendWithoutSeenVersions = (config) => {
+    const data =
+      config.url === '/sync' ? config.data.replaceAll('seenVersions', 'unknownField') : config.data;
+    return axios.getAdapter('http')({ ...config, data });
+  };
+  await expect(simulator.runSeed(6, sendWithoutSeenVersions)).rejects.toThrow('hides unseen edits');
+});

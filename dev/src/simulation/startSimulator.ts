@@ -8,6 +8,7 @@ import { members } from '@levelmark/server/company/schema';
 import type { AxiosAdapter } from 'axios';
 
 import { startTestServer } from '../testing/startTestServer';
+import { createCompanyBackup } from './companyBackup';
 import { type RunCounts, type RunOptions, runSimulation } from './runSimulation';
 
 interface Simulator {
@@ -48,7 +49,9 @@ export async function startSimulator(): Promise<Simulator> {
         createAccount(company),
         createAccount(company),
       ]);
-      return runSimulation({ seed, apiUrl: url, accounts, clock, sendRequest });
+      const createBackup: RunOptions['createBackup'] = () =>
+        createCompanyBackup(database, company.id);
+      return runSimulation({ seed, apiUrl: url, accounts, clock, createBackup, sendRequest });
     },
   };
 }
