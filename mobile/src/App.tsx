@@ -13,7 +13,6 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { CrashFallback } from './components/layout/CrashFallback';
 import { LaunchView } from './components/layout/LaunchView';
-import { ToastHost } from './components/layout/ToastHost';
 import { COLORS, FONTS } from './constants/theme';
 import { SessionGate } from './navigation/SessionGate';
 import { AdaptersContext } from './services/adapters/AdaptersContext';
@@ -59,7 +58,6 @@ export function App(props: AppProps): ReactElement {
             </SafeAreaView>
           </ServicesProvider>
         </AdaptersContext>
-        <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

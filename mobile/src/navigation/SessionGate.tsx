@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { LaunchView } from '../components/layout/LaunchView';
+import { ToastHost } from '../components/layout/ToastHost';
+import { WriteFailureFrame } from '../components/layout/WriteFailureFrame';
 import { UndoHistoryProvider } from '../components/pages/workspace/UndoHistoryProvider';
 import { useSessionState } from '../services/hooks';
 import { RootNavigator } from './RootNavigator';
@@ -22,9 +24,13 @@ export function SessionGate(): ReactElement {
       </EmptyState>
     );
   }
+  if (sessionState.status === 'signedOut') return <RootNavigator isSignedIn={false} />;
   return (
-    <UndoHistoryProvider key={sessionState.status}>
-      <RootNavigator isSignedIn={sessionState.status === 'signedIn'} />
+    <UndoHistoryProvider>
+      <WriteFailureFrame>
+        <RootNavigator isSignedIn />
+        <ToastHost />
+      </WriteFailureFrame>
     </UndoHistoryProvider>
   );
 }

@@ -1,12 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { Provider } from 'react-redux';
 
-import { showErrorToast } from '../components/common/toast';
 import type { AppServices } from './createAppServices';
 import { ServicesContext, SessionStateContext } from './hooks/contexts';
 import type { MemberSession } from './session/memberSession';
 import { SiteConditionsFetcher } from './site/SiteConditionsFetcher';
-import { WRITE_FAILURE_MESSAGE } from './storage/replica';
 
 interface MemberProviderProps {
   session: MemberSession;
@@ -14,26 +12,15 @@ interface MemberProviderProps {
 }
 
 function MemberProvider({ session, children }: MemberProviderProps): ReactElement {
-  const {
-    scheduler,
-    replica: { store },
-  } = session;
-  const hasWriteFailure = useSyncExternalStore(
-    (listener) => store.subscribe(listener),
-    () => store.getState().activity.hasWriteFailure,
-  );
+  const { scheduler, replica } = session;
 
   useEffect(() => {
     scheduler.start();
     return scheduler.stop;
   }, [scheduler]);
 
-  useEffect(() => {
-    if (hasWriteFailure) showErrorToast(WRITE_FAILURE_MESSAGE);
-  }, [hasWriteFailure]);
-
   return (
-    <Provider store={store}>
+    <Provider store={replica.store}>
       <SiteConditionsFetcher />
       {children}
     </Provider>

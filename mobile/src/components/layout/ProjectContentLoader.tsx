@@ -48,7 +48,7 @@ export function ProjectContentLoader({
         <EmptyState
           icon="database-alert-outline"
           title="Couldn’t open this project"
-          message="The device couldn’t read it. Nothing has been deleted."
+          message="Nothing has been deleted. Check that the device has free space, or restart it, and try again."
         >
           <Button label="Try again" onPress={state.retry} />
         </EmptyState>

@@ -4,7 +4,6 @@ import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { useReplicaSelector, useSyncNow, useSyncStatus } from '../../../services/hooks';
-import { WRITE_FAILURE_MESSAGE } from '../../../services/storage/replica';
 import { hasBlockedWork, selectProjectWork } from '../../../services/store/localWorkSelectors';
 import { Notice } from '../../common/Notice';
 
@@ -21,15 +20,8 @@ export function SyncNotice(): ReactElement | null {
   const reviewAction = { label: 'Review', onPress: () => navigation.navigate('Sync') };
   const retryAction = { label: 'Retry', onPress: () => void syncNow() };
 
-  if (hasWriteFailure)
-    return (
-      <Notice
-        tone="danger"
-        title="Couldn’t save"
-        message={WRITE_FAILURE_MESSAGE}
-        action={retryAction}
-      />
-    );
+  // `WriteFailureFrame` shows this failure, which also stops sync.
+  if (hasWriteFailure) return null;
   if (blockedWork) {
     return (
       <Notice
