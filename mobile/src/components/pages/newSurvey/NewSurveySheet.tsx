@@ -3,7 +3,6 @@ import {
   createFollowUpSurvey,
   formatCalendarDate,
   formatCorrectionOffset,
-  LIMITS,
   listLatestSurveysBySeries,
   type ProjectContent,
   type Survey,
@@ -18,14 +17,10 @@ import type { WorkspaceMode } from '../../../navigation/types';
 import { useCreationContext, useSaveRecords, useUnits } from '../../../services/hooks';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
-import { ChipRow } from '../../common/ChipRow';
-import { ChoiceChip } from '../../common/ChoiceChip';
 import { OptionRow } from '../../common/OptionRow';
 import { RowGroup } from '../../common/RowGroup';
 import { Sheet } from '../../common/Sheet';
-import { TextField } from '../../common/TextField';
-
-const SUGGESTED_AREA_NAMES = ['Basement', 'Upper floor', 'Garage'];
+import { AreaNameField } from './AreaNameField';
 
 interface NewSurveySheetProps {
   projectContent: ProjectContent;
@@ -96,25 +91,11 @@ export function NewSurveySheet({ projectContent, onClose }: NewSurveySheetProps)
         />
       </RowGroup>
       {!source && (
-        <>
-          <TextField
-            label="Area name"
-            maxLength={LIMITS.nameLength}
-            value={areaText}
-            error={isSubmitted && areaName === '' ? 'Enter a name for the area' : undefined}
-            onChangeText={setAreaText}
-          />
-          <ChipRow>
-            {SUGGESTED_AREA_NAMES.map((name) => (
-              <ChoiceChip
-                key={name}
-                label={name}
-                isSelected={name === areaName}
-                onPress={() => setAreaText(name)}
-              />
-            ))}
-          </ChipRow>
-        </>
+        <AreaNameField
+          value={areaText}
+          isInvalid={isSubmitted && areaName === ''}
+          onChange={setAreaText}
+        />
       )}
       {source && source.corrections.length > 0 && (
         <View>

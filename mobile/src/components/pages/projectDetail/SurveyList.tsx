@@ -11,6 +11,7 @@ import { useUnits } from '../../../services/hooks';
 import { ListRow } from '../../common/ListRow';
 import { Notice } from '../../common/Notice';
 import { RowGroup } from '../../common/RowGroup';
+import { FirstAreaRow } from '../newSurvey/FirstAreaRow';
 import { LatestSurveyCard } from './LatestSurveyCard';
 import { SurveyStatusChip } from './SurveyStatusChip';
 
@@ -33,6 +34,9 @@ export function SurveyList({ surveys }: { surveys: readonly SurveyContent[] }): 
 
   return (
     <>
+      {earlier.length === 0 && latest.plan.outline.length === 0 && (
+        <FirstAreaRow survey={latest.survey} />
+      )}
       <LatestSurveyCard
         title={getTitle(latest)}
         content={latest}

@@ -1,9 +1,8 @@
-import { LIMITS } from '@levelmark/core';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../common/Button';
 import { Sheet } from '../../common/Sheet';
-import { TextField } from '../../common/TextField';
+import { AreaNameField } from '../newSurvey/AreaNameField';
 
 interface AreaNameSheetProps {
   initialName: string;
@@ -31,13 +30,7 @@ export function AreaNameSheet({
       subtitle="Every survey of this area gets the new name."
       onClose={saveAndClose}
     >
-      <TextField
-        label="Area name"
-        maxLength={LIMITS.nameLength}
-        value={text}
-        error={areaName === '' ? 'Enter a name for the area' : undefined}
-        onChangeText={setText}
-      />
+      <AreaNameField value={text} isInvalid={areaName === ''} onChange={setText} />
       <Button label="Done" isDisabled={areaName === ''} onPress={saveAndClose} />
     </Sheet>
   );
