@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { PhotosAndCracksScreen } from '../screens/PhotosAndCracksScreen';
@@ -22,6 +23,8 @@ import { NAVIGATION_THEME } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
+// A phone on its side has no room for a canvas and a keypad.
+const LANDSCAPE_MIN_HEIGHT = 600;
 // The back swipe of iOS would take over a drag on a canvas.
 const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false };
 // From iOS 26 the back swipe starts anywhere, and would take over a swipe to the previous photo.
@@ -31,10 +34,12 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   const { depthScanner } = useAdapters();
+  const { width, height } = useWindowDimensions();
+  const orientation = Math.min(width, height) < LANDSCAPE_MIN_HEIGHT ? 'portrait_up' : 'default';
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, orientation }}
         // Each screen hosts its own sheets, so that a screen opened from a sheet covers it.
         screenLayout={({ children }) => <PortalProvider>{children}</PortalProvider>}
       >
