@@ -5,6 +5,7 @@ import type { TestOptions } from './support/fixtures';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, hasTouch: true };
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+const NOTCHED_PHONE = { ...PHONE, safeAreaInsets: { top: 47, bottom: 34 } };
 const TABLET = { viewport: { width: 1180, height: 820 }, hasTouch: true };
 const PORTRAIT_TABLET = { viewport: { width: 820, height: 1180 }, hasTouch: true };
 const DESKTOP = { viewport: { width: 1440, height: 900 } };
@@ -28,7 +29,7 @@ export default defineConfig<TestOptions>({
     { name: 'app', testDir: 'app', use: PHONE },
     { name: 'web', testDir: 'web', use: DESKTOP },
     { name: 'screenshots-small', testDir: 'screenshots/app', use: SMALL_PHONE },
-    { name: 'screenshots-phone', testDir: 'screenshots/app', use: PHONE },
+    { name: 'screenshots-phone', testDir: 'screenshots/app', use: NOTCHED_PHONE },
     { name: 'screenshots-tablet', testDir: 'screenshots/app', use: TABLET },
     { name: 'screenshots-tablet-portrait', testDir: 'screenshots/app', use: PORTRAIT_TABLET },
     { name: 'screenshots-large-text', testDir: 'screenshots/app', use: { ...PHONE, fontScale: 2 } },

@@ -26,6 +26,8 @@ interface OpenAppOptions {
 export interface TestOptions {
   /** The system's text size that the preview simulates. */
   fontScale: number;
+  /** The heights of the status bar and the home indicator. */
+  safeAreaInsets: { top: number; bottom: number } | undefined;
 }
 
 interface TestFixtures extends TestOptions {
@@ -41,6 +43,7 @@ interface TestFixtures extends TestOptions {
 
 export const test = base.extend<TestFixtures, { previewUrl: string }>({
   fontScale: [1, { option: true }],
+  safeAreaInsets: [undefined, { option: true }],
   previewUrl: [
     async ({}, provide) => {
       const previewServer = fastify({ forceCloseConnections: true });
@@ -63,8 +66,12 @@ export const test = base.extend<TestFixtures, { previewUrl: string }>({
       field: { email: field.member.email, password: TEST_PASSWORD },
     });
   },
-  openApp: ({ page: defaultPage, server, previewUrl, fontScale }, provide) =>
+  openApp: ({ page: defaultPage, server, previewUrl, fontScale, safeAreaInsets }, provide) =>
     provide(async ({ account = 'field', switches, page = defaultPage } = {}) => {
+      if (safeAreaInsets) {
+        const devTools = await page.context().newCDPSession(page);
+        await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+      }
       const query = new URLSearchParams({
         api: server.url,
         fontScale: String(fontScale),
