@@ -36,6 +36,16 @@ export function formatSurveyLabel({ areaName, date }: Survey): string {
   return compact([areaName.trim(), formatCalendarDate(date)]).join(' · ');
 }
 
+/** Dates the title of an earlier survey's page, which otherwise looks like the latest one's. */
+export function formatSurveyTitle(
+  title: string,
+  content: SurveyContent,
+  { allSeries }: ReportContext,
+): string {
+  const isLatest = allSeries.some(({ latest }) => latest === content);
+  return isLatest ? title : `${title} from ${formatCalendarDate(content.survey.date)}`;
+}
+
 export function getSurveyProvenance(survey: Survey, companyData: CompanyData): SurveyProvenance {
   const technician = companyData.members.find(({ id }) => id === survey.technicianId);
   const instrument = companyData.equipment.find(({ id }) => id === survey.equipmentId);

@@ -96,7 +96,7 @@ export function layOutReport(input: ReportInput): { frame: PageFrame; pages: Blo
     { title: 'Wall profiles', blocks: buildWallProfiles(context) },
     { title: 'Photos', blocks: buildPhotos(photosByMediaId, context) },
     { title: 'Site conditions', blocks: buildSiteConditions(context) },
-    { title: 'About this report', blocks: buildAbout(context) },
+    { title: 'About this report', blocks: buildAbout(topos, context) },
   ].filter(({ blocks }) => blocks.length > 0);
 
   const paginateReport = (getPageNumber: (chapter: Chapter) => number): Block[][] => {

@@ -91,3 +91,24 @@ it('prints the photos of a survey that has no outline', () => {
   const { html } = buildReportDocument({ ...input, content: { ...input.content, surveys } });
   expect(html.match(/data:image\/jpeg/g)).toHaveLength(7);
 });
+
+it('gives the largest reading of a bowing wall on the cover', async () => {
+  const text = getReportText(await buildSampleReportInput(SAMPLE_REPORTS.basement));
+  expect(text).toContain('Largest wall reading +0.7 in Wall A · Plumb at 20 ft');
+});
+
+it.each([
+  { term: 'Plumb profile', shownIn: 'basement', absentFrom: 'sampleHouse' },
+  { term: 'Level profile', shownIn: 'sampleHouse', absentFrom: 'basement' },
+  { term: 'Numbered circles', shownIn: 'sampleHouse', absentFrom: 'basement' },
+  { term: 'Red lines', shownIn: 'basement', absentFrom: 'planOnly' },
+])('explains $term only in a report that shows it', async ({ term, shownIn, absentFrom }) => {
+  expect(getReportText(await buildSampleReportInput(SAMPLE_REPORTS[shownIn]))).toContain(term);
+  expect(getReportText(await buildSampleReportInput(SAMPLE_REPORTS[absentFrom]))).not.toContain(
+    term,
+  );
+});
+
+it.each(['Floor elevations', 'Photos'])('dates the title %s of an earlier survey', (title) => {
+  expect(getReportText(input)).toContain(`${title} from Mar 12, 2026`);
+});

@@ -77,3 +77,8 @@ it.each([
   const page = pages.find(({ text }) => text.includes(pageTitle));
   expect(page?.text.match(new RegExp(label, 'g'))).toHaveLength(1);
 });
+
+it('labels each of 40 cracks on a crowded plan', async () => {
+  const [, plan] = await printSample(SAMPLE_REPORTS.largeSurvey);
+  expect(plan?.text.match(/C\d+/g)).toHaveLength(40);
+});

@@ -15,6 +15,7 @@ import { buildHouse } from '../seed/buildHouse';
 import { drawPhoto } from '../seed/drawPhoto';
 import type { HouseDefinition, PhotoSubject, SurveyDefinition } from '../seed/houseDefinition';
 import { drawSeedLogo } from '../seed/logo';
+import { ORCHARD_LANE } from '../seed/otherHouses';
 import { SAMPLE_COMPANY_DATA, SAMPLE_NOW } from '../seed/sampleCompany';
 import { SAMPLE_HOUSE } from '../seed/sampleHouse';
 
@@ -117,6 +118,7 @@ export const SAMPLE_REPORTS = {
       ],
     },
   },
+  basement: { house: ORCHARD_LANE },
   metricA4: {
     companyData: buildCompanyData({ units: 'metric', paperSize: 'a4', contourIntervalMm: 5 }),
   },

@@ -93,7 +93,7 @@ const MILL_STREET: HouseDefinition = {
 
 /** Three surveys of a bowing basement wall. */
 // prettier-ignore
-const ORCHARD_LANE: HouseDefinition = {
+export const ORCHARD_LANE: HouseDefinition = {
   ...EMPTY_HOUSE,
   id: 'orchard-lane',
   details: { clientName: 'Orchard Lane Basement', address: '902 Orchard Ln', notes: 'Measure the north wall every six months.' },

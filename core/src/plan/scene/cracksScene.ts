@@ -1,4 +1,4 @@
-import { addPoints, scalePoint } from '../../geometry/point';
+import { addPoints, getDirection, scalePoint } from '../../geometry/point';
 import { listPolylineSegments } from '../../geometry/polygon';
 import type { Point } from '../../records/fields';
 import type { PlanItem } from '../../records/planItem';
@@ -11,7 +11,7 @@ import { getLeftNormal, getMidpoint } from '../segments';
 import type { ItemLabel } from './labelLayout';
 import { convertAllToScreen } from './screenPoints';
 
-const LABEL_OFFSETS_PX = [-16, 16, -28, 28];
+const LABEL_DISTANCES_PX = [16, 28];
 const LABEL_STYLE: LabelOptions = {
   fontSize: 11,
   fontWeight: 700,
@@ -52,7 +52,7 @@ export function buildCrackLinesScene(planItems: readonly PlanItem[], viewport: V
   }));
 }
 
-/** Lists positions on both sides of a polyline: at its middle, then at its ends. */
+/** Lists positions around a polyline, nearest first: beside its middle, then around its ends. */
 function listLabelCenters(screenPoints: readonly Point[]): Point[] {
   const segments = listPolylineSegments(screenPoints);
   const middleSegment = segments[Math.floor(segments.length / 2)];
@@ -60,9 +60,19 @@ function listLabelCenters(screenPoints: readonly Point[]): Point[] {
   const end = screenPoints.at(-1);
   if (!middleSegment || !start || !end) return [];
   const normal = getLeftNormal({ start, end });
-  return [getMidpoint(middleSegment), start, end].flatMap((anchor) =>
-    LABEL_OFFSETS_PX.map((offsetPx) => addPoints(anchor, scalePoint(normal, offsetPx))),
-  );
+  const middle = getMidpoint(middleSegment);
+  const direction = getDirection(start, end);
+  return LABEL_DISTANCES_PX.flatMap((distancePx) => {
+    const listSides = (anchor: Point): Point[] =>
+      [-distancePx, distancePx].map((offsetPx) => addPoints(anchor, scalePoint(normal, offsetPx)));
+    return [
+      ...listSides(middle),
+      addPoints(end, scalePoint(direction, distancePx)),
+      addPoints(start, scalePoint(direction, -distancePx)),
+      ...listSides(end),
+      ...listSides(start),
+    ];
+  });
 }
 
 export function listCrackLabels(planItems: readonly PlanItem[], viewport: Viewport): ItemLabel[] {

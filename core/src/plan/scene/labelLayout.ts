@@ -54,15 +54,20 @@ export function wrapLabelText(text: string, fontSize: number, maxWidthPx: number
   return lines;
 }
 
-/** Lists the centres at which a box of `size` lies below, above, right and left of `anchor`. */
+/** Lists the centres at which a box of `size` lies on each side and corner of `anchor`. */
 export function listCentersAround(anchor: Point, size: Size, gapPx: number): Point[] {
   const offsetXPx = size.widthPx / 2 + gapPx;
+  const cornerXPx = size.widthPx / 2 - gapPx;
   const offsetYPx = size.heightPx / 2 + gapPx;
   return [
     { x: anchor.x, y: anchor.y + offsetYPx },
     { x: anchor.x, y: anchor.y - offsetYPx },
     { x: anchor.x + offsetXPx, y: anchor.y },
     { x: anchor.x - offsetXPx, y: anchor.y },
+    { x: anchor.x + cornerXPx, y: anchor.y + offsetYPx },
+    { x: anchor.x - cornerXPx, y: anchor.y + offsetYPx },
+    { x: anchor.x + cornerXPx, y: anchor.y - offsetYPx },
+    { x: anchor.x - cornerXPx, y: anchor.y - offsetYPx },
   ];
 }
 

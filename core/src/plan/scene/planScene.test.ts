@@ -103,6 +103,12 @@ describe('on any plan at any zoom', () => {
     await expectNoLabel((label, plan) => label.text === 'Bedroom' && isOnWall(label, plan));
   });
 
+  it('draws no label over the outline', async () => {
+    await expectNoLabel(({ corners }, { drawing, viewport }) =>
+      areEdgesCrossing(corners, convertAllToScreen(drawing.plan.outline, viewport)),
+    );
+  });
+
   it('draws no label over a door', async () => {
     await expectNoLabel(({ corners }, { drawing, viewport }) =>
       filterItemsByKind(drawing.planItems, 'door').some((door) =>

@@ -44,8 +44,8 @@ export function buildDrawingScene(
   ];
   const labelsScene = layOutLabels(
     labels,
-    [...markers, ...dimensions.map(({ labelShape }) => labelShape)],
-    [...outline, ...lines, ...dimensions.map(({ line }) => createSegmentShape(line))],
+    [...outline, ...markers, ...dimensions.map(({ labelShape }) => labelShape)],
+    [...lines, ...dimensions.map(({ line }) => createSegmentShape(line))],
   );
   return [
     ...buildRoomsScene(planItems, viewport),

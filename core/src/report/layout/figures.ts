@@ -12,6 +12,8 @@ import {
 import { createShrinkingText, createText, TEXT_STYLES, type TextStyle } from './text';
 
 const COLUMN_GAP_PX = 20;
+/** For cells that end in a number, which a narrow gap would attach to the next cell. */
+export const WIDE_COLUMN_GAP_PX = 40;
 const WARNING_PADDING_PX = 12;
 
 export interface ReportFigure {
@@ -37,15 +39,16 @@ interface GridOptions {
   widthPx: number;
   columnCount: number;
   rowMarginPx: number;
+  columnGapPx?: number;
 }
 
 /** Arranges `items` in equal columns, and returns one block for each row. */
 export function createGrid<Item>(
   items: readonly Item[],
-  { widthPx, columnCount, rowMarginPx }: GridOptions,
+  { widthPx, columnCount, rowMarginPx, columnGapPx = COLUMN_GAP_PX }: GridOptions,
   createCell: (item: Item, cellWidthPx: number) => Block,
 ): Block[] {
-  const cellWidthPx = getColumnWidthPx(widthPx, columnCount, COLUMN_GAP_PX);
+  const cellWidthPx = getColumnWidthPx(widthPx, columnCount, columnGapPx);
   const cells = items.map((item) => createCell(item, cellWidthPx));
   return chunk(cells, columnCount).map((rowCells) => {
     const columns = range(columnCount).map((index) => ({

@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit';
 
 import type { SurveyContent } from '../../records/content';
 import type { Plan } from '../../records/plan';
-import type { ReportSection } from '../../records/report';
 import { formatMagnitude, getElevationStepMm } from '../../units/format';
 import { hasOutline } from '../choices';
 import { DISCLAIMER_PARAGRAPHS } from '../disclaimer';
@@ -24,47 +23,10 @@ import {
   TEXT_STYLES,
 } from '../layout/text';
 import { formatSurveyLabel, getSurveyProvenance, type ReportContext } from '../reportContext';
+import type { ReportTopos } from '../reportTopos';
+import { type Explanation, listExplanations } from './explanations';
 
 const DISCLAIMER_PADDING_PX = 18;
-
-interface Explanation {
-  section: ReportSection;
-  term: string;
-  text: string;
-}
-
-const EXPLANATIONS: readonly Explanation[] = [
-  {
-    section: 'plan',
-    term: 'Floor plan',
-    text: 'The house as seen from above. Red lines are cracks, numbered as in their table. Numbered circles show where photos were taken.',
-  },
-  {
-    section: 'topo',
-    term: 'Reference point',
-    text: 'The black and white circle marks the spot that counts as 0. A minus reading is lower than that spot, and a plus reading is higher.',
-  },
-  {
-    section: 'topo',
-    term: 'Colors and lines',
-    text: 'Red is lower and blue is higher. Each line joins points of equal height, so the closer the lines, the steeper the floor. Colors are not a rating.',
-  },
-  {
-    section: 'topo',
-    term: 'Change',
-    text: 'A change is a later reading minus the earlier one at the same spot. If the reference point itself moved, every change includes that movement.',
-  },
-  {
-    section: 'wallProfiles',
-    term: 'Level profile',
-    text: 'Heights along one wall, relative to the reference point, starting from the corner marked 0.',
-  },
-  {
-    section: 'wallProfiles',
-    term: 'Plumb profile',
-    text: 'How far a wall stands inward or outward at each height, relative to its base.',
-  },
-];
 
 const PLAN_SOURCE_LABELS: Record<Plan['source'], string> = {
   scan: 'Depth scan',
@@ -116,9 +78,9 @@ function createDisclaimer(widthPx: number): Block {
   return addTopMargin(22, createBox(content, options));
 }
 
-export function buildAbout(context: ReportContext): Block[] {
-  const { sections, surveys, widthPx } = context;
-  const explanations = EXPLANATIONS.filter(({ section }) => sections.includes(section));
+export function buildAbout(topos: ReportTopos, context: ReportContext): Block[] {
+  const { surveys, widthPx } = context;
+  const explanations = listExplanations(topos, context);
   const methodRows = surveys.map((content) => listMethodCells(content, context));
   const blocks = [
     ...attachHeading(

@@ -10,7 +10,7 @@ import {
   stackBlocks,
 } from '../layout/blocks';
 import { getTextColorOn } from '../layout/brandColor';
-import { createFigure, createGrid } from '../layout/figures';
+import { createFigure, createGrid, WIDE_COLUMN_GAP_PX } from '../layout/figures';
 import { getFlowHeightPx } from '../layout/pagination';
 import {
   createParagraph,
@@ -101,7 +101,7 @@ function createContents(contents: readonly ContentsEntry[], widthPx: number): Bl
   const columns = chunk(contents, Math.ceil(contents.length / 2));
   return createGrid(
     columns,
-    { widthPx, columnCount: 2, rowMarginPx: 18 },
+    { widthPx, columnCount: 2, rowMarginPx: 18, columnGapPx: WIDE_COLUMN_GAP_PX },
     (entries, columnWidthPx) =>
       stackBlocks(entries.map((entry) => createContentsRow(entry, columnWidthPx))),
   );

@@ -19,6 +19,7 @@ import {
   formatMagnitude,
   subtractDisplayedMm,
 } from '../../units/format';
+import { formatWallProfileTitle } from '../../walls/profileText';
 import { hasOutline } from '../choices';
 import {
   addTopMargin,
@@ -32,6 +33,7 @@ import { createFigure, type ReportFigure } from '../layout/figures';
 import type { ReportContext } from '../reportContext';
 import type { ReportTopos } from '../reportTopos';
 import { createTopoLegend } from './topoPages';
+import { listReportWalls } from './wallProfiles';
 
 const PADDING_X_PX = 28;
 const PADDING_Y_PX = 18;
@@ -80,6 +82,27 @@ function findChangeFigure(
   };
 }
 
+/** Beside a heat map only plumb profiles count, since a level profile repeats the map's figures. */
+function findWallFigure(
+  content: SurveyContent,
+  topo: Topo | undefined,
+  context: ReportContext,
+): ReportFigure | undefined {
+  const readings = listReportWalls(context)
+    .filter((wall) => wall.content === content)
+    .filter(({ history }) => !topo || history.profile.profileType === 'plumb')
+    .flatMap(({ history }) =>
+      history.current.stations.map(({ valueMm }) => ({ history, valueMm })),
+    );
+  const largest = maxBy(readings, ({ valueMm }) => Math.abs(valueMm));
+  if (!largest) return undefined;
+  return {
+    label: 'Largest wall reading',
+    value: formatElevation(largest.valueMm, context.units),
+    detail: formatWallProfileTitle(largest.history, context.units),
+  };
+}
+
 function listInventoryFigures(
   content: SurveyContent,
   { sections, units }: ReportContext,
@@ -94,6 +117,14 @@ function listInventoryFigures(
     areaM2 !== undefined && { label: 'Floor area', value: formatArea(areaM2, units) },
     photoCount > 0 && { label: 'Photos', value: String(photoCount) },
   ]);
+}
+
+/** Removes the height that a wide house leaves empty, so that its legend stays beside it. */
+function fitMapSize({ plan }: SurveyContent, maxSize: Size): Size {
+  const bounds = getBounds(plan.outline);
+  const { pxPerM } = fitViewport(bounds, maxSize, MAP_PADDING_PX);
+  const heightPx = Math.round((bounds.maxY - bounds.minY) * pxPerM) + 2 * MAP_PADDING_PX;
+  return { ...maxSize, heightPx };
 }
 
 function buildMapScene(
@@ -127,6 +158,7 @@ export function createCoverSummary(
     describeShownSurvey(content.survey, context),
     ...(topo ? listElevationFigures(topo, units) : []),
     findChangeFigure(topos, content, units),
+    findWallFigure(content, topo, context),
     ...listInventoryFigures(content, context),
   ])
     .slice(0, MAX_FIGURE_COUNT)
@@ -138,8 +170,9 @@ export function createCoverSummary(
 
   const mapWidthPx = widthPx - 2 * PADDING_X_PX - FIGURES_WIDTH_PX - COLUMN_GAP_PX;
   const legend = topo && createTopoLegend(topo, mapWidthPx, 'cover', context);
-  const mapHeightPx = heightPx - 2 * PADDING_Y_PX - (legend ? legend.heightPx + MAP_PADDING_PX : 0);
-  const mapSize = { widthPx: mapWidthPx, heightPx: mapHeightPx };
+  const freeHeightPx =
+    heightPx - 2 * PADDING_Y_PX - (legend ? legend.heightPx + MAP_PADDING_PX : 0);
+  const mapSize = fitMapSize(content, { widthPx: mapWidthPx, heightPx: freeHeightPx });
   const map = createSceneBlock(buildMapScene(content, topo, mapSize, units), mapSize, 'cover');
   const columns = [
     {
@@ -148,6 +181,7 @@ export function createCoverSummary(
     },
     { block: stackBlocks(fittingFigures), widthPx: FIGURES_WIDTH_PX },
   ];
-  const options = { className: 'summary', paddingXPx: PADDING_X_PX, paddingYPx: PADDING_Y_PX };
-  return createBox(joinColumns(columns, 'center'), options);
+  const row = joinColumns(columns, 'center');
+  const paddingYPx = (heightPx - row.heightPx) / 2;
+  return createBox(row, { className: 'summary', paddingXPx: PADDING_X_PX, paddingYPx });
 }

@@ -13,7 +13,7 @@ import {
   joinColumns,
 } from '../layout/blocks';
 import { createParagraph, createSectionTitle, TEXT_STYLES } from '../layout/text';
-import { formatSurveyLabel, type ReportContext } from '../reportContext';
+import { formatSurveyLabel, formatSurveyTitle, type ReportContext } from '../reportContext';
 import type { ReportImage } from '../reportPhotos';
 import {
   createCaption,
@@ -83,7 +83,8 @@ function buildSurveyPhotos(
 
   const photoCount = countSurveyPhotos(content);
   const subtitle = `${formatSurveyLabel(content.survey)} · ${formatCount(photoCount, 'photo')}`;
-  return attachHeading(createSectionTitle('Photos', subtitle, context.widthPx), blocks);
+  const title = formatSurveyTitle('Photos', content, context);
+  return attachHeading(createSectionTitle(title, subtitle, context.widthPx), blocks);
 }
 
 /** A photo that `images` lacks is printed as a frame that says so. */

@@ -10,7 +10,7 @@ import type { PhotoPin } from '../../records/photoPin';
 import type { PlanItem } from '../../records/planItem';
 import { centerViewport } from '../../scene/viewport';
 import { type Block, createBox, createSceneBlock, joinColumns } from '../layout/blocks';
-import { createGrid } from '../layout/figures';
+import { createGrid, WIDE_COLUMN_GAP_PX } from '../layout/figures';
 import { createText, TEXT_STYLES, type TextStyle } from '../layout/text';
 import type { ReportContext } from '../reportContext';
 
@@ -79,6 +79,11 @@ function createLegendCell({ icon, name, itemCount }: LegendEntry, widthPx: numbe
 
 /** Lists what is marked on the plan with its count, so that a pier layout reads as a quantity. */
 export function buildPlanLegend(content: SurveyContent, context: ReportContext): Block[] {
-  const grid = { widthPx: context.widthPx, columnCount: 3, rowMarginPx: 0 };
+  const grid = {
+    widthPx: context.widthPx,
+    columnCount: 3,
+    rowMarginPx: 0,
+    columnGapPx: WIDE_COLUMN_GAP_PX,
+  };
   return createGrid(listLegendEntries(content, context.symbols), grid, createLegendCell);
 }

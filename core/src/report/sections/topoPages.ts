@@ -17,7 +17,7 @@ import { addTopMargin, type Block, createSceneBlock } from '../layout/blocks';
 import { createFigure, createGrid, createWarning, type ReportFigure } from '../layout/figures';
 import { createDefinitions } from '../layout/table';
 import { createPageTitle } from '../layout/text';
-import { formatSurveyLabel, type ReportContext } from '../reportContext';
+import { formatSurveyLabel, formatSurveyTitle, type ReportContext } from '../reportContext';
 import type { ReportTopos } from '../reportTopos';
 import type { DrawingPage } from './drawingPage';
 
@@ -87,7 +87,7 @@ function createElevationPage(topo: Topo, topos: ReportTopos, context: ReportCont
   const spacing = formatStationDistance(survey.gridSpacingM, units);
   const text = {
     id: `topo-${survey.id}`,
-    title: 'Floor elevations',
+    title: formatSurveyTitle('Floor elevations', topo.content, context),
     subtitle: `${formatSurveyLabel(survey)}. Red is lower than the reference point and blue is higher. Lines are ${interval} apart.`,
     extraFigure: { label: `Readings on a ${spacing} grid`, value: String(topo.points.length) },
     notes: [

@@ -27,7 +27,8 @@ import { createHeading, createPageTitle, createText, TEXT_STYLES } from '../layo
 import { formatSurveyLabel, type ReportContext } from '../reportContext';
 
 const LOCATION_SIZE = { widthPx: 200, heightPx: 150 };
-const CHART_HEIGHT_PX = 206;
+// A plumb chart runs up the wall.
+const CHART_HEIGHTS_PX = { level: 206, plumb: 300 };
 const CHART_GAP_PX = 24;
 
 interface MeasuredWall {
@@ -49,6 +50,10 @@ function listMeasuredWalls({ latest, earlier }: ReportSeries): MeasuredWall[] {
       first.content !== second.content &&
       isSameProfileLocation(first.history.profile, second.history.profile),
   );
+}
+
+export function listReportWalls({ sections, allSeries }: ReportContext): MeasuredWall[] {
+  return sections.includes('wallProfiles') ? allSeries.flatMap(listMeasuredWalls) : [];
 }
 
 function formatOptionalElevation(valueMm: number | undefined, units: UnitSystem): string {
@@ -75,7 +80,7 @@ function createOverview(
   ]);
 
   const chartWidthPx = widthPx - LOCATION_SIZE.widthPx - CHART_GAP_PX;
-  const chartSize = { widthPx: chartWidthPx, heightPx: CHART_HEIGHT_PX };
+  const chartSize = { widthPx: chartWidthPx, heightPx: CHART_HEIGHTS_PX[profile.profileType] };
   const chartScene = buildWallChartScene(history, chartSize, units);
   return joinColumns([
     { block: summary, widthPx: LOCATION_SIZE.widthPx },
@@ -123,10 +128,9 @@ function buildWallProfile(wall: MeasuredWall, context: ReportContext): Block[] {
 }
 
 export function buildWallProfiles(context: ReportContext): Block[] {
-  if (!context.sections.includes('wallProfiles')) return [];
   const subtitle = 'Charts stretch the readings so that small differences can be seen.';
   return attachHeading(
     createPageTitle('Wall profiles', subtitle, context.widthPx),
-    context.allSeries.flatMap(listMeasuredWalls).flatMap((wall) => buildWallProfile(wall, context)),
+    listReportWalls(context).flatMap((wall) => buildWallProfile(wall, context)),
   );
 }
