@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { IconButton } from '../common/IconButton';
-import { type CanvasController, getButtonDirection } from './useCanvasController';
+import { type CanvasController, isShortCanvas } from './useCanvasController';
 
 const ZOOM_STEP = 1.6;
-// A column of three buttons needs this height below the hint.
-const ZOOM_BUTTONS_MIN_HEIGHT_PX = 188;
 
 interface CanvasButtonsProps {
   controller: CanvasController;
@@ -22,12 +20,12 @@ export function CanvasButtons({
   bounds,
   actions,
 }: CanvasButtonsProps): ReactElement {
-  const flexDirection = getButtonDirection(viewport);
+  const isShort = isShortCanvas(viewport);
   return (
     <>
-      <View style={[styles.buttons, styles.actions, { flexDirection }]}>{actions}</View>
-      <View style={[styles.buttons, styles.zoomButtons, { flexDirection }]}>
-        {viewport.heightPx >= ZOOM_BUTTONS_MIN_HEIGHT_PX && (
+      <View style={[styles.buttons, styles.actions, isShort && styles.column]}>{actions}</View>
+      <View style={[styles.buttons, styles.zoomButtons]}>
+        {!isShort && (
           <>
             <IconButton
               variant="floating"
@@ -55,7 +53,8 @@ export function CanvasButtons({
 }
 
 const styles = StyleSheet.create({
-  buttons: { position: 'absolute', bottom: SPACING.sm, gap: SPACING.sm },
+  buttons: { position: 'absolute', bottom: SPACING.sm, flexDirection: 'row', gap: SPACING.sm },
+  column: { flexDirection: 'column' },
   actions: { left: SPACING.md },
   zoomButtons: { right: SPACING.md },
 });

@@ -14,24 +14,24 @@ import { type CanvasTransform, scaleTransform } from './canvasTransform';
 
 // Leaves room for the dimension lines around the outline.
 const FIT_PADDING_PX = 36;
-// Keep a fitted drawing clear of the hint and of the buttons, by the direction of the buttons.
+// Keep a fitted drawing clear of the hint and of the buttons.
 const FIT_INSETS_PX = {
-  row: { top: 24, bottom: 44, side: 0 },
-  column: { top: 16, bottom: 4, side: 36 },
+  tall: { top: 24, bottom: 44, side: 0 },
+  short: { top: 16, bottom: 4, side: 36 },
 };
-const BUTTON_ROW_MIN_HEIGHT_PX = 320;
+const TALL_CANVAS_MIN_HEIGHT_PX = 320;
 
 /** When the canvas is resized, bounds stay fitted, a centre stays centred, and a transform stays as it is. */
 type Framing =
   { bounds: Bounds } | { center: Point; pxPerM: number } | { transform: CanvasTransform };
 
-/** A short canvas has more width than height to spare, so its buttons stand beside the drawing. */
-export function getButtonDirection({ heightPx }: Size): 'row' | 'column' {
-  return heightPx < BUTTON_ROW_MIN_HEIGHT_PX ? 'column' : 'row';
+/** A short canvas has more width than height to spare, so it has fewer buttons, beside the drawing. */
+export function isShortCanvas({ heightPx }: Size): boolean {
+  return heightPx < TALL_CANVAS_MIN_HEIGHT_PX;
 }
 
 function fitBetweenInsets(bounds: Bounds, size: Size): Viewport {
-  const { top, bottom, side } = FIT_INSETS_PX[getButtonDirection(size)];
+  const { top, bottom, side } = FIT_INSETS_PX[isShortCanvas(size) ? 'short' : 'tall'];
   const widthPx = size.widthPx - 2 * side;
   const heightPx = size.heightPx - top - bottom;
   const paddingPx = Math.min(FIT_PADDING_PX, heightPx / 8);

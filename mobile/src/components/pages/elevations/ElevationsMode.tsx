@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useUnits } from '../../../services/hooks';
 import { IconButton } from '../../common/IconButton';
+import { useIsShortWindow } from '../../layout/useIsShortWindow';
 import { useEntrySettings } from '../entry/useEntrySettings';
 import { useWakeLock } from '../entry/useWakeLock';
 import { UndoButtons } from '../workspace/UndoButtons';
@@ -22,6 +23,7 @@ export function ElevationsMode(): ReactElement {
   const workspace = useWorkspace();
   const { survey } = workspace.content;
   const units = useUnits();
+  const isShortWindow = useIsShortWindow();
   const selection = useNodeSelection();
   const settings = useEntrySettings(survey);
   const [history] = useUndoHistory(survey.id);
@@ -53,7 +55,7 @@ export function ElevationsMode(): ReactElement {
       subtitle={formatGridProgress(selection.grid, units)}
       headerActions={<UndoButtons {...workspace} undoEdit={undoAndSelectNode} />}
       panel={renderPanel()}
-      isPanelTall={isKeypadOpen}
+      isModeSwitchHidden={isShortWindow && isKeypadOpen}
     >
       <ElevationsCanvas
         selection={selection}

@@ -10,6 +10,7 @@ import {
 import { type ReactElement, useState } from 'react';
 
 import { useUnits } from '../../../services/hooks';
+import { useIsShortWindow } from '../../layout/useIsShortWindow';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { UndoButtons } from '../workspace/UndoButtons';
 import { useWorkspace } from '../workspace/useWorkspace';
@@ -35,6 +36,7 @@ export function PlanMode(): ReactElement {
   const { content } = workspace;
   const units = useUnits();
   const isWideLayout = useIsWideLayout();
+  const isShortWindow = useIsShortWindow();
   const editor = usePlanEditor();
   usePlanFraming(editor);
   useStoredDraft(editor);
@@ -59,7 +61,7 @@ export function PlanMode(): ReactElement {
       subtitle={formatSubtitle(content, units)}
       headerActions={<UndoButtons {...addDraftUndo(workspace, editor.state, editor.dispatch)} />}
       panel={panel}
-      isPanelTall={isTyping}
+      isModeSwitchHidden={isShortWindow && isTyping}
     >
       <EditorCanvas editor={editor} isTyping={isTyping} />
       <PlanSheets editor={editor} />

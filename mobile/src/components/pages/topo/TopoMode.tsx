@@ -16,6 +16,7 @@ import { IconButton } from '../../common/IconButton';
 import { RowGroup } from '../../common/RowGroup';
 import { Sheet } from '../../common/Sheet';
 import { PanelList } from '../../layout/PanelList';
+import { useIsShortWindow } from '../../layout/useIsShortWindow';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { WorkspaceLayout } from '../workspace/WorkspaceLayout';
@@ -34,6 +35,7 @@ export function TopoMode(): ReactElement {
   const units = useUnits();
   const navigation = useNavigation();
   const isWideLayout = useIsWideLayout();
+  const isShortWindow = useIsShortWindow();
   const [openSheet, setOpenSheet] = useState<'layers' | 'earlierSurvey'>();
   const [earlierSurveyId, setEarlierSurveyId] = useState<string>();
   const [view, setView] = useState<ComparisonView>('change');
@@ -108,7 +110,7 @@ export function TopoMode(): ReactElement {
   return (
     <WorkspaceLayout
       subtitle={formatSubtitle()}
-      isPanelTall={comparison !== undefined || sectionTool.isActive}
+      isModeSwitchHidden={isShortWindow && (comparison !== undefined || sectionTool.isActive)}
       headerActions={
         hasCanvas &&
         !isWideLayout && (

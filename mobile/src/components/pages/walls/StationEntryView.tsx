@@ -100,7 +100,7 @@ export function StationEntryView({ history, onDone }: StationEntryViewProps): Re
     );
   }
   return (
-    <WallsLayout panel={keypad} isPanelTall>
+    <WallsLayout panel={keypad} isModeSwitchHidden>
       <ScrollContent>
         {controls}
         {profile.stations.length > 0 && (
@@ -114,5 +114,5 @@ export function StationEntryView({ history, onDone }: StationEntryViewProps): Re
 }
 
 const styles = StyleSheet.create({
-  chart: { paddingVertical: SPACING.sm },
+  chart: { paddingVertical: SPACING.xs },
 });

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { useUnits } from '../../../services/hooks';
 import { SceneView } from '../../canvas/SceneView';
 
-const HEIGHTS_PX = { level: 200, plumb: 260, compact: 144 };
+const HEIGHTS_PX = { level: 200, plumb: 260, compact: 124 };
 
 interface WallChartProps {
   history: WallProfileHistory;

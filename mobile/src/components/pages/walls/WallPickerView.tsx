@@ -1,33 +1,30 @@
 import {
   formatCalendarDate,
   formatCount,
-  formatLength,
   formatWallProfileTitle,
   listProposedProfileHistories,
   listWallProfileHistories,
-  listWalls,
   type ProfileLocation,
   type SurveyContent,
   type Wall,
   type WallProfileHistory,
 } from '@levelmark/core';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
 import { AppText } from '../../common/AppText';
 import { ListRow } from '../../common/ListRow';
-import { SectionTitle } from '../../common/SectionTitle';
 import { PanelList } from '../../layout/PanelList';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { PROFILE_TYPE_ICONS, ProfileTypeSheet } from './ProfileTypeSheet';
+import { WallList } from './WallList';
 import { WallsCanvas } from './WallsCanvas';
 import { WallsLayout } from './WallsLayout';
 
 // Two and a half rows, so that the list shows that it scrolls.
-const PHONE_LIST_HEIGHT = 143;
+const PHONE_LIST_HEIGHT = 148;
 
 interface WallPickerViewProps {
   earlierSurveys: readonly SurveyContent[];
@@ -52,7 +49,6 @@ export function WallPickerView({
   const units = useUnits();
   const isWideLayout = useIsWideLayout();
   const { fontScale } = useWindowDimensions();
-  const { outline, isScaled } = content.plan;
   const histories = [
     ...listWallProfileHistories(content, earlierSurveys),
     ...listProposedProfileHistories(content, earlierSurveys),
@@ -80,17 +76,7 @@ export function WallPickerView({
           onPress={() => onSelectLocation(history.profile)}
         />
       ))}
-      <View style={styles.walls}>
-        <SectionTitle isFlush>New profile</SectionTitle>
-        {listWalls(outline).map((wall) => (
-          <ListRow
-            key={wall.wallKey}
-            title={`Wall ${wall.label}`}
-            value={isScaled ? formatLength(wall.lengthM, units) : undefined}
-            onPress={() => onSelectWall(wall)}
-          />
-        ))}
-      </View>
+      <WallList onSelect={onSelectWall} />
     </>
   );
   const panel = isWideLayout ? (
@@ -115,7 +101,3 @@ export function WallPickerView({
     </WallsLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  walls: { marginTop: SPACING.sm },
-});

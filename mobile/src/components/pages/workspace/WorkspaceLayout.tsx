@@ -7,7 +7,6 @@ import { SIZES, SPACING } from '../../../constants/theme';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { CanvasLayout } from '../../layout/CanvasLayout';
 import { ScreenHeader } from '../../layout/ScreenHeader';
-import { useIsShortWindow } from '../../layout/useIsShortWindow';
 import { UndoButtons } from './UndoButtons';
 import { useWorkspace } from './useWorkspace';
 
@@ -24,8 +23,8 @@ export interface WorkspaceLayoutProps {
   /** Defaults to Undo and Redo. */
   headerActions?: ReactNode;
   panel?: ReactNode;
-  /** A short window hides the mode switch above a tall panel, so the user must be able to close it. */
-  isPanelTall?: boolean;
+  /** Frees height for a task that has its own way to close, such as a keypad. */
+  isModeSwitchHidden?: boolean;
   children: ReactNode;
 }
 
@@ -33,12 +32,11 @@ export function WorkspaceLayout({
   subtitle,
   headerActions,
   panel,
-  isPanelTall = false,
+  isModeSwitchHidden = false,
   children,
 }: WorkspaceLayoutProps): ReactElement {
   const navigation = useNavigation();
   const workspace = useWorkspace();
-  const isModeSwitchHidden = useIsShortWindow() && isPanelTall;
   const { id: surveyId, projectId, date } = workspace.content.survey;
 
   const header = (
