@@ -22,7 +22,7 @@ async function printDrawing(page: Page): Promise<Buffer> {
 
 async function tapDrawing(page: Page, xFt: number, yFt: number): Promise<void> {
   await page.waitForTimeout(LAYOUT_DURATION_MS);
-  const box = await page.locator('svg image').filter({ visible: true }).boundingBox();
+  const box = await page.getByTestId('underlay').filter({ visible: true }).boundingBox();
   if (!box) throw new Error('The underlay is not visible');
   const pxPerFt = box.width / SHEET_SIZE_FT;
   await page.mouse.click(box.x + xFt * pxPerFt, box.y + yFt * pxPerFt);

@@ -58,7 +58,7 @@ test('shows the underlay on a second device', async ({ page, openApp, createPage
   await openApp({ account: 'office', page: secondPage });
   await openProject(secondPage, 'Cedar Ridge House');
   await openLatestSurvey(secondPage);
-  await expect(secondPage.locator('svg image')).toBeVisible();
+  await expect(secondPage.getByTestId('underlay')).toBeVisible();
 });
 
 test('saves the highest opacity', async ({ page }) => {
@@ -66,10 +66,7 @@ test('saves the highest opacity', async ({ page }) => {
   await selectTab(page, 'Adjust image');
   await page.getByRole('slider', { name: 'Opacity' }).dragTo(getVisibleText(page, /^\d+%$/));
   await tapButton(page, 'Trace without a scale');
-  await expect(page.locator('svg image').filter({ visible: true })).toHaveAttribute(
-    'opacity',
-    '0.9',
-  );
+  await expect(page.getByTestId('underlay').filter({ visible: true })).toHaveCSS('opacity', '0.9');
 });
 
 test('asks for the length of a wall before readings on an unscaled trace', async ({ page }) => {

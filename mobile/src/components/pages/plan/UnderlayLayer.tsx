@@ -1,8 +1,8 @@
-import { buildUnderlayLayer, type Media, type Underlay, type Viewport } from '@levelmark/core';
-import { type ReactElement, useMemo } from 'react';
+import type { Media, Underlay, Viewport } from '@levelmark/core';
+import type { ReactElement } from 'react';
 
 import { useMediaFile } from '../../../services/hooks';
-import { CanvasLayer } from '../../canvas/CanvasLayer';
+import { UnderlayImage } from '../../canvas/UnderlayImage';
 
 interface UnderlayLayerProps {
   underlay: Underlay;
@@ -10,11 +10,7 @@ interface UnderlayLayerProps {
   viewport: Viewport;
 }
 
-export function UnderlayLayer({ underlay, media, viewport }: UnderlayLayerProps): ReactElement {
+export function UnderlayLayer({ media, ...imageProps }: UnderlayLayerProps): ReactElement | null {
   const { uri } = useMediaFile(media);
-  const scene = useMemo(
-    () => (uri === undefined ? [] : buildUnderlayLayer(underlay, uri, viewport)),
-    [underlay, uri, viewport],
-  );
-  return <CanvasLayer scene={scene} viewport={viewport} />;
+  return uri === undefined ? null : <UnderlayImage uri={uri} {...imageProps} />;
 }

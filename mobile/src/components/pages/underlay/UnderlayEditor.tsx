@@ -2,7 +2,6 @@ import {
   addAnglesDeg,
   buildCalibrationScene,
   buildOutlineScene,
-  buildUnderlayLayer,
   calibrateUnderlay,
   type Calibration,
   formatLength,
@@ -13,11 +12,12 @@ import {
   type Underlay,
 } from '@levelmark/core';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useUnits } from '../../../services/hooks';
 import { CanvasLayer } from '../../canvas/CanvasLayer';
 import { PlanCanvas } from '../../canvas/PlanCanvas';
+import { UnderlayImage } from '../../canvas/UnderlayImage';
 import { useCanvasController } from '../../canvas/useCanvasController';
 import type { SheetAction } from '../../common/ActionSheet';
 import { Button } from '../../common/Button';
@@ -93,10 +93,6 @@ export function UnderlayEditor({
   );
   // Printed dimensions are easiest to read on the opaque image.
   const opacity = tool === 'scale' ? 1 : underlay.opacity;
-  const imageScene = useMemo(
-    () => buildUnderlayLayer({ ...underlay, opacity }, imageUri, viewport),
-    [underlay, opacity, imageUri, viewport],
-  );
   const lengthText =
     line && underlay.isCalibrated ? formatLength(getSegmentLength(line), units) : undefined;
 
@@ -182,7 +178,7 @@ export function UnderlayEditor({
       panel={panel}
     >
       <PlanCanvas controller={canvas} bounds={bounds} {...toolProps[tool]}>
-        <CanvasLayer scene={imageScene} viewport={viewport} />
+        <UnderlayImage underlay={{ ...underlay, opacity }} uri={imageUri} viewport={viewport} />
         <CanvasLayer
           scene={[
             ...buildOutlineScene(plan.outline, viewport),
