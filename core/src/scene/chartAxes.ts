@@ -3,7 +3,7 @@ import { round } from 'es-toolkit';
 
 import type { UnitSystem } from '../records/company';
 import { getDistanceUnit, getElevationUnit, MM_PER_METER, MM_PER_UNIT } from '../units/conversion';
-import { formatElevationValue } from '../units/format';
+import { formatElevationValue, getElevationStepMm } from '../units/format';
 
 /** A nearly straight profile must look nearly straight. */
 const MIN_VALUE_SPAN_MM = 20;
@@ -17,7 +17,7 @@ export interface ChartAxis {
 /** Builds an axis in millimetres that includes 0 and ends on round displayed values. */
 export function buildValueAxis(
   valuesMm: readonly number[],
-  tickCount: number,
+  preferredTickCount: number,
   units: UnitSystem,
 ): ChartAxis {
   const mmPerUnit = MM_PER_UNIT[getElevationUnit(units)];
@@ -27,6 +27,8 @@ export function buildValueAxis(
     highMm > -lowMm
       ? [lowMm, Math.max(highMm, lowMm + MIN_VALUE_SPAN_MM)]
       : [Math.min(lowMm, highMm - MIN_VALUE_SPAN_MM), highMm];
+  // Ticks closer than the displayed precision would repeat a label.
+  const tickCount = Math.min(preferredTickCount, (maxMm - minMm) / getElevationStepMm(units));
   const [min, max] = nice(round(minMm / mmPerUnit, 6), round(maxMm / mmPerUnit, 6), tickCount);
   return {
     min: min * mmPerUnit,
