@@ -1,10 +1,16 @@
-import { readPdfText } from '@levelmark/dev/testing/readPdf';
 import type { Page } from '@playwright/test';
 
-import { getVisibleText, selectTab, tapButton } from '../support/app';
+import { getVisibleText, selectTab, signInToApp, tapButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { typeEntry } from '../support/readings';
-import { generateReport, shareReport } from '../support/report';
+import { generateReport, readSharedText, shareReport } from '../support/report';
+import {
+  clickDialogButton,
+  clickLink,
+  commitField,
+  generateAndShareReport,
+  openSite,
+} from '../support/site';
 import { chooseFile, enterDistance, openUnderlayImport } from '../support/underlay';
 
 const LAYOUT_DURATION_MS = 300;
@@ -28,14 +34,17 @@ async function tapDrawing(page: Page, xFt: number, yFt: number): Promise<void> {
   await page.mouse.click(box.x + xFt * pxPerFt, box.y + yFt * pxPerFt);
 }
 
-test('a basement is traced from a PDF and its bowing wall is reported', async ({
+test('a basement is traced from a PDF, reported, and corrected by the office', async ({
   page,
   request,
   openApp,
   createPage,
+  newCompanyLogins,
 }) => {
+  test.slow();
   const drawingPdf = await printDrawing(await createPage());
-  await openApp({ account: 'emptyCompany' });
+  await openApp({ account: null });
+  await signInToApp(page, newCompanyLogins.field);
 
   await test.step('the traced outline has the scale of the drawing', async () => {
     await openUnderlayImport(page);
@@ -67,11 +76,57 @@ test('a basement is traced from a PDF and its bowing wall is reported', async ({
     await expect(page.getByRole('group', { name: 'Largest reading: +1.4 in' })).toBeVisible();
   });
 
-  await test.step('the report holds the profile', async () => {
+  const firstUrl = await test.step('the report holds the profile', async () => {
     await tapButton(page, 'Back');
     await tapButton(page, 'Report');
     await generateReport(page);
-    const response = await request.get(await shareReport(page));
-    expect(await readPdfText(await response.body())).toContain('+1.4');
+    const url = await shareReport(page);
+    expect(await readSharedText(request, url)).toContain('+1.4');
+    return url;
+  });
+
+  const site = await createPage();
+  await site.setViewportSize({ width: 1440, height: 900 });
+  await openSite(site, newCompanyLogins.office);
+  await clickLink(site, 'Cedar Ridge House');
+
+  await test.step('the office sees the drawing under the plan', async () => {
+    const pendingImage = site.waitForResponse('**/media/*');
+    await site.getByRole('link', { name: /^Open survey/ }).click();
+    expect((await pendingImage).ok()).toBe(true);
+    await expect(site.locator('svg image')).toBeVisible();
+  });
+
+  await test.step('the office hides the drawing', async () => {
+    await site.getByRole('switch', { name: 'Show underlay' }).uncheck();
+    await expect(site.locator('svg image')).toBeHidden();
+  });
+
+  await test.step('the office corrects a mistyped gap', async () => {
+    await clickLink(site, 'Readings');
+    await clickLink(site, 'See the wall profiles');
+    await commitField(site, 'Gap at 2 ft', '4.9');
+    await expect(site.getByRole('row', { name: /^2 ft/ })).toContainText('+1.1 in');
+  });
+
+  await test.step('the office names the area', async () => {
+    await clickLink(site, 'Overview');
+    await tapButton(site, /^Edit details/);
+    await commitField(site, 'Area', 'Basement');
+    await tapButton(site, 'Done');
+    await expect(site.getByRole('combobox', { name: 'Survey' })).toContainText('Basement');
+  });
+
+  await test.step('the new report holds both corrections', async () => {
+    const text = await readSharedText(request, await generateAndShareReport(site));
+    for (const expected of ['+1.1 in', 'Basement']) expect(text).toContain(expected);
+  });
+
+  await test.step('the office revokes the link of the outdated report', async () => {
+    const report = site.getByRole('article').filter({ hasText: 'still opens this version' });
+    await report.getByRole('button', { name: 'Revoke link' }).click();
+    await clickDialogButton(site, 'Revoke');
+    await site.getByText('Link revoked').waitFor();
+    expect(await (await request.get(firstUrl)).text()).toContain('no longer available');
   });
 });

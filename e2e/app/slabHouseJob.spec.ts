@@ -1,5 +1,3 @@
-import { readPdfText } from '@levelmark/dev/testing/readPdf';
-
 import {
   createProject,
   getVisibleText,
@@ -12,7 +10,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { tapPlan } from '../support/plan';
 import { startFollowUp } from '../support/readings';
-import { generateReport, shareReport } from '../support/report';
+import { generateReport, readSharedText, shareReport } from '../support/report';
 import {
   clickLink,
   commitField,
@@ -38,8 +36,6 @@ test('a slab house is surveyed offline, followed up on a tablet and corrected by
   newCompanyLogins,
 }) => {
   test.slow();
-  const readSharedText = async (url: string): Promise<string> =>
-    readPdfText(await (await request.get(url)).body());
   await openApp({ account: null });
   await signInToApp(page, newCompanyLogins.field);
   await page.route(SYNC_ROUTES, (route) => route.abort());
@@ -67,7 +63,7 @@ test('a slab house is surveyed offline, followed up on a tablet and corrected by
     await getVisibleText(page, 'A link needs a connection').waitFor();
     await tapButton(page, 'Close');
     await page.unroute(SYNC_ROUTES);
-    expect(await readSharedText(await shareReport(page))).toContain('Low −0.3');
+    expect(await readSharedText(request, await shareReport(page))).toContain('Low −0.3');
   });
 
   await test.step('a follow-up by another member shows the change', async () => {
@@ -97,7 +93,7 @@ test('a slab house is surveyed offline, followed up on a tablet and corrected by
     await commitField(site, 'Room name', 'Guest room');
     await clickLink(site, 'Readings');
     await commitField(site, 'Reading at Corner 2', '-0.1');
-    const text = await readSharedText(await generateAndShareReport(site));
+    const text = await readSharedText(request, await generateAndShareReport(site));
     for (const expected of ['Guest room', 'Low −0.6']) expect(text).toContain(expected);
   });
 });

@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { readPdfText } from '@levelmark/dev/testing/readPdf';
+import type { APIRequestContext, Page } from '@playwright/test';
 
 import { getVisibleText, openProject, tapButton } from './app';
 
@@ -19,4 +20,8 @@ export async function generateReport(page: Page): Promise<void> {
 export async function shareReport(page: Page): Promise<string> {
   await tapButton(page, 'Share link');
   return getVisibleText(page, /\/r\/[\w-]{24}$/).innerText();
+}
+
+export async function readSharedText(request: APIRequestContext, url: string): Promise<string> {
+  return readPdfText(await (await request.get(url)).body());
 }

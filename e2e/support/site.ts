@@ -8,6 +8,7 @@ import {
   METERS_PER_FOOT,
   PLAN_PADDING_PX,
   type Point,
+  type SignInRequest,
   type SurveyContent,
   type SyncedRecord,
 } from '@levelmark/core';
@@ -45,17 +46,18 @@ export async function visitPage(page: Page, path: string): Promise<void> {
   await expect(page.getByRole('status', { name: 'Loading' })).toBeHidden();
 }
 
-export async function openSite(page: Page, accountName: AccountName, path = '/'): Promise<void> {
+export async function openSite(
+  page: Page,
+  account: AccountName | SignInRequest,
+  path = '/',
+): Promise<void> {
   await page.goto('/sign-in');
-  await submitSignIn(page, ACCOUNTS[accountName]);
+  await submitSignIn(page, typeof account === 'string' ? ACCOUNTS[account] : account);
   await page.getByRole('banner').waitFor();
   await visitPage(page, path);
 }
 
-export async function submitSignIn(
-  page: Page,
-  { email, password }: { email: string; password: string },
-): Promise<void> {
+export async function submitSignIn(page: Page, { email, password }: SignInRequest): Promise<void> {
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', password);
   await tapButton(page, 'Sign in');

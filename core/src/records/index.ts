@@ -13,6 +13,7 @@ export * from './reading';
 export * from './report';
 export * from './siteConditions';
 export * from './survey';
+export * from './surveyDetails';
 export * from './syncedRecord';
 export * from './underlay';
 export * from './wallProfile';

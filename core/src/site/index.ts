@@ -3,3 +3,4 @@ export * from './describeSiteConditions';
 export * from './fetchSchedule';
 export * from './parseCoordinates';
 export * from './selectSiteConditions';
+export * from './siteValues';

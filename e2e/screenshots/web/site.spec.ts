@@ -5,6 +5,7 @@ import { test } from '../../support/fixtures';
 import {
   ADMIN_PAGES,
   clickLink,
+  commitField,
   createRoomConflict,
   generateAndShareReport,
   openSite,
@@ -14,6 +15,7 @@ import {
   SAMPLE_PATH,
   selectOnPlan,
   visitPage,
+  waitUntilSaved,
 } from '../../support/site';
 
 test('accounts and company', async ({ page, saveScreenshot }) => {
@@ -60,6 +62,21 @@ test('project', async ({ page, saveScreenshot }) => {
   await clickLink(page, 'Photos');
   await tapButton(page, /^Enlarge Pin 3/);
   await saveScreenshot('project-photos-viewer');
+  await visitPage(page, `${SAMPLE_PATH}/overview`);
+  await page
+    .getByRole('button', { name: /^Edit details/ })
+    .first()
+    .click();
+  await saveScreenshot('project-survey-details');
+  await commitField(page, 'Area', 'Ground floor');
+  await tapButton(page, 'Done');
+  await clickLink(page, 'Reports');
+  await waitUntilSaved(page);
+  await saveScreenshot('project-reports-outdated');
+  await visitPage(page, '/projects/orchard-lane/walls');
+  await saveScreenshot('project-walls-plumb');
+  await commitField(page, 'Gap at 2 ft', '56');
+  await saveScreenshot('project-walls-plumb-invalid');
 });
 
 test('editor', async ({ page, server, saveScreenshot }) => {
@@ -82,7 +99,7 @@ test('editor', async ({ page, server, saveScreenshot }) => {
   await saveScreenshot('editor-not-saved');
 });
 
-test('empty, loading and error states', async ({ page, saveScreenshot }) => {
+test('empty states', async ({ page, saveScreenshot }) => {
   await openSite(page, 'emptyCompany', '/admin/equipment');
   await saveScreenshot('empty-equipment');
   await visitPage(page, '/');
@@ -100,12 +117,6 @@ test('empty, loading and error states', async ({ page, saveScreenshot }) => {
     await visitPage(page, `${projectPath}/${tab}`);
     await saveScreenshot(`empty-${tab}`);
   }
-  const pendingRoute = Promise.withResolvers();
-  await page.route('**/company/projects?*', pendingRoute.resolve);
-  await clickLink(page, 'Projects');
-  await saveScreenshot('projects-loading');
-  await (await pendingRoute.promise).abort();
-  await saveScreenshot('projects-error');
 });
 
 test('a deleted survey', async ({ page, server, saveScreenshot }) => {

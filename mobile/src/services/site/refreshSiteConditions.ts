@@ -1,4 +1,4 @@
-import type { Coordinates } from '@levelmark/core';
+import { type Coordinates, createSiteConditions } from '@levelmark/core';
 
 import { getSiteConditions } from '../api/endpoints';
 import { getErrorMessage } from '../api/requestErrors';
@@ -16,10 +16,8 @@ export async function refreshSiteConditions(
   replica.store.dispatch(startFetch(projectId));
   try {
     const response = await getSiteConditions(httpClient, site);
-    const base = { id: createId(), projectId, updatedAt: 0, deleted: false };
-    await replica.withContent([projectId], () =>
-      saveRecords([{ recordType: 'siteConditions', ...base, ...response }]),
-    );
+    const record = createSiteConditions(response, { id: createId(), projectId });
+    await replica.withContent([projectId], () => saveRecords([record]));
     replica.store.dispatch(finishFetch({ projectId }));
     return true;
   } catch (error) {

@@ -5,7 +5,7 @@ import { type KeyboardEvent, type ReactElement, useState } from 'react';
 
 interface CommitInputProps extends Pick<
   TextInputProps,
-  'label' | 'aria-label' | 'placeholder' | 'description' | 'autoFocus'
+  'label' | 'aria-label' | 'placeholder' | 'description' | 'autoFocus' | 'type'
 > {
   value: string;
   maxLength?: number;

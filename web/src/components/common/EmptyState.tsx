@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, description, action }: EmptyStateProps
       <Stack gap={4}>
         <Title order={2}>{title}</Title>
         {description && (
-          <Text c="dimmed" size="sm">
+          <Text c="dimmed" size="sm" textWrap="balance">
             {description}
           </Text>
         )}

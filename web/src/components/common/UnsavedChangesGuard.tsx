@@ -1,16 +1,28 @@
 import { Button, Group, Modal, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import type { ReactElement } from 'react';
-import { useBlocker, useResolvedPath } from 'react-router';
+import { createPath, useBlocker, useResolvedPath } from 'react-router';
 
-/** While `isActive`, asks before the user closes the tab or leaves the enclosing route. */
-export function UnsavedChangesGuard({ isActive }: { isActive: boolean }): ReactElement {
+interface UnsavedChangesGuardProps {
+  /** True while leaving the enclosing route would lose changes. */
+  isActive: boolean;
+  /** True while any navigation would, even to another child of that route. */
+  hasTabDraft?: boolean;
+}
+
+/** Asks before a navigation or a closed browser tab loses unsaved changes. */
+export function UnsavedChangesGuard({
+  isActive,
+  hasTabDraft = false,
+}: UnsavedChangesGuardProps): ReactElement {
   const routePath = useResolvedPath('.').pathname;
-  const blocker = useBlocker(
-    ({ nextLocation }) => isActive && !nextLocation.pathname.startsWith(routePath),
+  const blocker = useBlocker(({ currentLocation, nextLocation }) =>
+    hasTabDraft
+      ? createPath(nextLocation) !== createPath(currentLocation)
+      : isActive && !nextLocation.pathname.startsWith(routePath),
   );
   useWindowEvent('beforeunload', (event) => {
-    if (isActive) event.preventDefault();
+    if (isActive || hasTabDraft) event.preventDefault();
   });
 
   return (

@@ -5,7 +5,13 @@ import { getErrorMessage } from '../../services/api/requestErrors';
 const ERROR_DURATION_MS = 10_000;
 
 export function showSuccessToast(message: string): void {
-  notifications.show({ message, color: 'success', role: 'status', withCloseButton: false });
+  notifications.show({
+    id: message,
+    message,
+    color: 'success',
+    role: 'status',
+    withCloseButton: false,
+  });
 }
 
 export function showErrorToast(message: string): void {

@@ -1,4 +1,4 @@
-import { Box, Container } from '@mantine/core';
+import { Box, Center, Container } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Navigate, Outlet, useLocation } from 'react-router';
 
@@ -6,6 +6,7 @@ import { useGetSessionQuery } from '../../services/api/accountApi';
 import { useGetCompanyDataQuery } from '../../services/api/companyApi';
 import { SessionContext } from '../../services/SessionContext';
 import { useAppSelector } from '../../services/store';
+import { BrandMark } from '../common/BrandMark';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { SiteHeader } from './SiteHeader';
 
@@ -22,6 +23,9 @@ export function SiteLayout(): ReactElement {
   if (!sessionQuery.data || !companyQuery.data) {
     return (
       <Container component="main" size="sm" py={96}>
+        <Center mb={24}>
+          <BrandMark sizePx={64} />
+        </Center>
         <QueryPlaceholder
           query={sessionQuery.data ? companyQuery : sessionQuery}
           subject="your account"

@@ -57,7 +57,7 @@ export function EquipmentTable({ equipment }: { equipment: readonly Equipment[] 
           title={name}
           subtitle={serial ? `Serial ${serial}` : 'No serial number'}
         >
-          <Text hiddenFrom="xs" size="xs" c="dimmed">
+          <Text hiddenFrom="xs" textWrap="balance" size="xs" c="dimmed">
             Calibrated {formatCalendarDate(calibratedOn)}, {formatCalibrationAge(calibratedOn, now)}
           </Text>
         </ItemSummary>

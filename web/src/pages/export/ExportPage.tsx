@@ -29,7 +29,7 @@ export function ExportPage(): ReactElement {
   return (
     <>
       <PageHeader title="Export" subtitle="Download your company’s data as one ZIP archive." />
-      <Card maw={640}>
+      <Card maw={560}>
         <Stack gap="lg" align="flex-start">
           {ARCHIVE_CONTENTS.map(({ icon, title, subtitle }) => (
             <ItemSummary

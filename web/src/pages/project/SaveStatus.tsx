@@ -5,7 +5,7 @@ import { Icon } from '../../components/common/Icon';
 import { Notice } from '../../components/common/Notice';
 import type { Tone } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../services/store';
-import type { SaveState } from '../../services/sync/selectors';
+import { type SaveState, selectSaveState } from '../../services/sync/selectors';
 import { retryPush } from '../../services/sync/syncSlice';
 
 const BADGES: Record<SaveState, { label: string; tone: Tone; icon: string }> = {
@@ -14,8 +14,8 @@ const BADGES: Record<SaveState, { label: string; tone: Tone; icon: string }> = {
   failed: { label: 'Not saved', tone: 'danger', icon: mdiCloudAlertOutline },
 };
 
-export function SaveStatus({ saveState }: { saveState: SaveState }): ReactElement {
-  const { label, tone, icon } = BADGES[saveState];
+export function SaveStatus(): ReactElement {
+  const { label, tone, icon } = BADGES[useAppSelector(selectSaveState)];
   return (
     <Badge
       role="status"

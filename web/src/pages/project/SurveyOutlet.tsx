@@ -7,20 +7,18 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { useSurveyEditor } from '../../services/sync/useSurveyEditor';
 import { type SurveyContext, useProjectContext } from './projectContext';
 
-function EditableSurvey({
-  projectContent,
-  content,
-}: Pick<SurveyContext, 'projectContent' | 'content'>): ReactElement {
+function EditableSurvey({ content }: Pick<SurveyContext, 'content'>): ReactElement {
+  const projectContext = useProjectContext();
   const editor = useSurveyEditor(content);
-  const earlierSurveys = listEarlierSurveys(projectContent.surveys, content.survey);
-  const context: SurveyContext = { projectContent, content, earlierSurveys, editor };
+  const earlierSurveys = listEarlierSurveys(projectContext.projectContent.surveys, content.survey);
+  const context: SurveyContext = { ...projectContext, content, earlierSurveys, editor };
   return <Outlet context={context} />;
 }
 
 /** The parent of the tabs that show one survey. They share its undo history. */
 export function SurveyOutlet(): ReactElement {
-  const { projectContent, content } = useProjectContext();
-  if (content) return <EditableSurvey projectContent={projectContent} content={content} />;
+  const { content } = useProjectContext();
+  if (content) return <EditableSurvey content={content} />;
   return (
     <Card>
       <EmptyState

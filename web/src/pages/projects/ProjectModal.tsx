@@ -15,13 +15,18 @@ import {
   type VersionedProject,
 } from './projectForm';
 
-interface ProjectModalProps {
+export interface ProjectModalProps {
   /** Absent for a new project. */
   edited?: VersionedProject;
+  focusedField?: 'clientName' | 'coordinates';
   onClose: () => void;
 }
 
-export function ProjectModal({ edited, onClose }: ProjectModalProps): ReactElement {
+export function ProjectModal({
+  edited,
+  focusedField = 'clientName',
+  onClose,
+}: ProjectModalProps): ReactElement {
   const { company, member, members } = useSession();
   const [saveProject, request] = useSaveProjectMutation();
   // Created once, so that a retry after a lost response does not add a second project.
@@ -61,7 +66,11 @@ export function ProjectModal({ edited, onClose }: ProjectModalProps): ReactEleme
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <TextInput label="Client name" data-autofocus {...form.getInputProps('clientName')} />
+      <TextInput
+        label="Client name"
+        data-autofocus={focusedField === 'clientName' || undefined}
+        {...form.getInputProps('clientName')}
+      />
       <TextInput label="Address" {...form.getInputProps('address')} />
       <EmailInput label="Homeowner email" {...form.getInputProps('homeownerEmail')} />
       <NativeSelect
@@ -74,6 +83,7 @@ export function ProjectModal({ edited, onClose }: ProjectModalProps): ReactEleme
       />
       <TextInput
         label="Location"
+        data-autofocus={focusedField === 'coordinates' || undefined}
         description="Coordinates or a map link. Site conditions need it."
         {...form.getInputProps('coordinates')}
       />

@@ -10,6 +10,7 @@ import { useSession } from '../../services/SessionContext';
 import { useAppSelector } from '../../services/store';
 import { useNowMs } from '../../services/useNowMs';
 import { ProjectActions } from './ProjectActions';
+import classes from './ProjectTable.module.css';
 
 function formatLastSurvey({ lastSurveyDate }: ProjectTableRow): string {
   return lastSurveyDate === null ? 'No survey' : formatCalendarDate(lastSurveyDate);
@@ -27,7 +28,7 @@ export function ProjectTable({ rows }: { rows: readonly ProjectTableRow[] }): Re
   function renderClient(row: ProjectTableRow): ReactElement {
     const { id, clientName, address, deleted } = row.project;
     const link = (
-      <Anchor component={Link} to={`/projects/${id}`} inherit c="brand">
+      <Anchor component={Link} to={`/projects/${id}`} inherit c="brand" className={classes.rowLink}>
         {clientName}
       </Anchor>
     );

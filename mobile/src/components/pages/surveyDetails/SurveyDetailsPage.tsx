@@ -3,6 +3,7 @@ import {
   formatCalendarDate,
   formatElevation,
   type ProjectContent,
+  renameSurveyArea,
   summarizeSurvey,
   type Survey,
   type SurveyContent,
@@ -46,10 +47,7 @@ export function SurveyDetailsPage({
   };
 
   const renameArea = (areaName: string): void => {
-    const series = projectContent.surveys.filter(
-      (other) => other.survey.seriesId === survey.seriesId,
-    );
-    saveRecords(series.map((other) => ({ ...other.survey, areaName })));
+    saveRecords(renameSurveyArea(projectContent, survey.seriesId, areaName));
   };
 
   const deleteSurvey = (): void => {

@@ -1,4 +1,10 @@
-import { formatCalendarDate, getCalendarDate, getLocalDate, type Survey } from '@levelmark/core';
+import {
+  formatCalendarDate,
+  getCalendarDate,
+  getEquipmentFields,
+  getLocalDate,
+  type Survey,
+} from '@levelmark/core';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
@@ -42,13 +48,6 @@ export function SurveyFields({ survey, onChange, onRenameArea }: SurveyFieldsPro
     closeField();
     onChange({ date: getCalendarDate(date) });
   };
-
-  // The survey keeps its own copy of the calibration date, which a later calibration must not change.
-  const changeEquipment = (equipmentId: string | undefined): void =>
-    onChange({
-      equipmentId,
-      equipmentCalibratedOn: equipment.find(({ id }) => id === equipmentId)?.calibratedOn,
-    });
 
   return (
     <>
@@ -105,7 +104,7 @@ export function SurveyFields({ survey, onChange, onRenameArea }: SurveyFieldsPro
           subtitle="An admin keeps this list on the web site."
           options={[...equipmentOptions, { value: undefined, label: NOT_RECORDED_LABEL }]}
           value={survey.equipmentId}
-          onChange={changeEquipment}
+          onChange={(equipmentId) => onChange(getEquipmentFields(equipment, equipmentId))}
           onClose={closeField}
         />
       )}

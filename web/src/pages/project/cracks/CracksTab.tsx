@@ -8,7 +8,7 @@ import {
   listEarlierCrackWidths,
   type PlanItem,
 } from '@levelmark/core';
-import { Badge, Card } from '@mantine/core';
+import { Badge, Card, Text } from '@mantine/core';
 import { mdiFlashOutline } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
 import { type Column, DataTable } from '../../../components/common/DataTable';
@@ -17,6 +17,16 @@ import { ItemSummary } from '../../../components/common/ItemSummary';
 import { useSession } from '../../../services/SessionContext';
 import { EditOnPlanButton } from '../EditOnPlanButton';
 import { useSurveyContext } from '../projectContext';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Lets `text` wrap at its separators only, so that `8' 6 3/4"` stays on one line. */
+function preventBreaksInParts(text: string): string {
+  return text
+    .split(' · ')
+    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
+}
 
 export function CracksTab(): ReactElement {
   const { units } = useSession().company;
@@ -34,9 +44,13 @@ export function CracksTab(): ReactElement {
       </Card>
     );
 
+  function describeLocation(crack: PlanItem): string {
+    return describePlanLocation(getItemCenter(crack), content);
+  }
+
   function renderEarlierWidths(crack: PlanItem): ReactNode {
     const widths = listEarlierCrackWidths(crack, earlierSurveys);
-    if (widths.length === 0) return '–';
+    if (widths.length === 0) return null;
     return widths.map(({ surveyId, date, widthMm }) => (
       <div key={surveyId}>
         {formatCrackWidth(widthMm, units)} on {formatCalendarDate(date)}
@@ -50,18 +64,28 @@ export function CracksTab(): ReactElement {
       renderCell: (crack) => (
         <ItemSummary
           leading={<Badge color="danger">{crack.label}</Badge>}
-          title={describeCrack(crack, content.plan, units)}
+          title={preventBreaksInParts(describeCrack(crack, content.plan, units))}
           subtitle={crack.text}
-        />
+        >
+          <Text component="div" hiddenFrom="md" size="xs" c="dimmed">
+            {describeLocation(crack)}
+            {renderEarlierWidths(crack)}
+          </Text>
+        </ItemSummary>
       ),
     },
     {
       header: 'Location',
       visibleFrom: 'md',
       widthPx: 200,
-      renderCell: (crack) => describePlanLocation(getItemCenter(crack), content),
+      renderCell: describeLocation,
     },
-    { header: 'Earlier width', visibleFrom: 'sm', widthPx: 240, renderCell: renderEarlierWidths },
+    {
+      header: 'Earlier width',
+      visibleFrom: 'md',
+      widthPx: 240,
+      renderCell: (crack) => renderEarlierWidths(crack) ?? '–',
+    },
     {
       header: 'Actions',
       isHeaderHidden: true,

@@ -1,18 +1,17 @@
-import { formatCoordinates, getProjectCoordinates } from '@levelmark/core';
-import { Card, Flex, Stack, Title } from '@mantine/core';
-import type { ReactElement } from 'react';
-import { LabeledValue } from '../../../components/common/LabeledValue';
-import { useSession } from '../../../services/SessionContext';
+import { Flex, Stack } from '@mantine/core';
+import { type ReactElement, useState } from 'react';
+import { ProjectModal, type ProjectModalProps } from '../../projects/ProjectModal';
 import { useProjectContext } from '../projectContext';
 import { DeletedSurveysCard } from './DeletedSurveysCard';
+import { DetailsCard } from './DetailsCard';
 import { SiteConditionsCard } from './SiteConditionsCard';
 import { SurveyCard } from './SurveyCard';
 
 export function OverviewTab(): ReactElement {
-  const { members } = useSession();
-  const { projectContent, content } = useProjectContext();
+  const { projectContent, projectVersion } = useProjectContext();
   const { project, surveys } = projectContent;
-  const coordinates = getProjectCoordinates(project);
+  const [modalProps, setModalProps] = useState<Omit<ProjectModalProps, 'onClose'>>();
+  const edited = { project, version: projectVersion };
 
   return (
     <Flex direction={{ base: 'column', md: 'row' }} align={{ md: 'flex-start' }} gap="sm">
@@ -21,26 +20,12 @@ export function OverviewTab(): ReactElement {
           <SurveyCard key={content.survey.id} content={content} />
         ))}
         <SiteConditionsCard
-          history={projectContent}
-          survey={content === surveys.at(-1) ? undefined : content?.survey}
+          onAddLocation={() => setModalProps({ edited, focusedField: 'coordinates' })}
         />
         <DeletedSurveysCard projectId={project.id} />
       </Stack>
-      <Card w={{ md: 370 }}>
-        <Stack>
-          <Title order={2}>Details</Title>
-          <LabeledValue
-            label="Assigned to"
-            value={members.find(({ id }) => id === project.assigneeId)?.name ?? 'Unassigned'}
-          />
-          <LabeledValue label="Homeowner email" value={project.homeownerEmail ?? 'None'} />
-          <LabeledValue
-            label="Location"
-            value={coordinates ? formatCoordinates(coordinates) : 'None'}
-          />
-          <LabeledValue label="Notes" value={project.notes || 'None'} />
-        </Stack>
-      </Card>
+      <DetailsCard project={project} onEdit={() => setModalProps({ edited })} />
+      {modalProps && <ProjectModal {...modalProps} onClose={() => setModalProps(undefined)} />}
     </Flex>
   );
 }

@@ -9,7 +9,7 @@ import {
   PLAN_TOOL_LABELS,
 } from '@levelmark/core';
 import { Badge, Divider, Group, NativeSelect, Stack, Text, Title } from '@mantine/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { CommitInput } from '../../../components/common/CommitInput';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Notice } from '../../../components/common/Notice';
@@ -80,7 +80,12 @@ function PlanSummary(): ReactElement {
   );
 }
 
-export function PlanPanel({ editor }: { editor: PlanEditor }): ReactElement {
+interface PlanPanelProps {
+  editor: PlanEditor;
+  underlayControls: ReactNode;
+}
+
+export function PlanPanel({ editor, underlayControls }: PlanPanelProps): ReactElement {
   const { content } = useSurveyContext();
   const { state, sendEvent } = editor;
   const element = findSelectedElement(content, state.selection);
@@ -116,6 +121,7 @@ export function PlanPanel({ editor }: { editor: PlanEditor }): ReactElement {
           onCommit={(text) => void sendEvent({ type: 'addNote', text })}
         />
       )}
+      {underlayControls}
       <PlanSummary />
     </>
   );

@@ -14,7 +14,7 @@ import {
   type Scene,
   type Viewport,
 } from '@levelmark/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { PlanCanvas } from '../../../components/canvas/PlanCanvas';
 import type { DragHandler } from '../../../components/canvas/usePointerGestures';
 import { CanvasLayout } from '../../../components/layout/CanvasLayout';
@@ -22,15 +22,17 @@ import { useSession } from '../../../services/SessionContext';
 import { useSurveyContext } from '../projectContext';
 import { PlanPanel } from './PlanPanel';
 import { PlanToolbar } from './PlanToolbar';
+import { UnderlayControls } from './UnderlayControls';
 import { usePlanEditor } from './usePlanEditor';
 
 const INSET_PX = 16;
 
 export function PlanTab(): ReactElement {
   const { company, symbols } = useSession();
-  const { projectContent, content } = useSurveyContext();
+  const { projectContent, content, setHasTabDraft } = useSurveyContext();
   const editor = usePlanEditor();
   const { state, sendEvent } = editor;
+  const [isUnderlayVisible, setIsUnderlayVisible] = useState(true);
   const { plan } = content;
   const underlayUrl = projectContent.media.find(
     ({ id }) => id === plan.underlay?.mediaId,
@@ -40,12 +42,18 @@ export function PlanTab(): ReactElement {
       ? getBounds(listUnderlayCorners(plan.underlay))
       : getPlanBounds(content);
 
+  const hasUnfinishedShape = state.draftPoints.length > 1;
+  useEffect(() => {
+    setHasTabDraft(hasUnfinishedShape);
+    return () => setHasTabDraft(false);
+  }, [hasUnfinishedShape, setHasTabDraft]);
+
   function buildScene(viewport: Viewport): Scene {
     const input = { drawing: content, symbols, units: company.units, viewport };
     return [
       ...buildDotGridScene(viewport),
       ...buildFloorScene(plan.outline, viewport),
-      ...(plan.underlay && underlayUrl
+      ...(plan.underlay && underlayUrl && isUnderlayVisible
         ? buildUnderlayLayer(plan.underlay, underlayUrl, viewport)
         : []),
       ...omitRecordGroups(buildDrawingScene(input), listDraggedRecordIds(state)),
@@ -66,8 +74,19 @@ export function PlanTab(): ReactElement {
     onDragCancel: () => sendEvent({ type: 'dragCancel' }),
   };
 
+  const underlayControls = plan.underlay && (
+    <UnderlayControls
+      url={underlayUrl}
+      isVisible={isUnderlayVisible}
+      onVisibleChange={setIsUnderlayVisible}
+    />
+  );
+
   return (
-    <CanvasLayout panelLabel="Plan details" panel={<PlanPanel editor={editor} />}>
+    <CanvasLayout
+      panelLabel="Plan details"
+      panel={<PlanPanel editor={editor} underlayControls={underlayControls} />}
+    >
       <PlanToolbar editor={editor} />
       <PlanCanvas
         label="Floor plan"

@@ -14,18 +14,18 @@ import {
   type Scene,
   type Viewport,
 } from '@levelmark/core';
-import { Box, Card, Group, Text, Title } from '@mantine/core';
+import { Box, Group, Text, Title } from '@mantine/core';
 import { mdiDotsGrid } from '@mdi/js';
 import { sortBy } from 'es-toolkit';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { PlanCanvas } from '../../../components/canvas/PlanCanvas';
-import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { PageControls } from '../../../components/common/PageControls';
 import { CanvasLayout } from '../../../components/layout/CanvasLayout';
 import { UndoButtons } from '../../../components/layout/UndoButtons';
 import { useSession } from '../../../services/SessionContext';
+import { NoReadingsCard } from '../NoReadingsCard';
 import { useSurveyContext } from '../projectContext';
 import { type ReadingRow, ReadingsTable } from './ReadingsTable';
 
@@ -51,13 +51,11 @@ export function ReadingsTab(): ReactElement {
 
   if (content.readings.length === 0)
     return (
-      <Card>
-        <EmptyState
-          icon={mdiDotsGrid}
-          title="No readings yet"
-          description="Floor elevations appear here once the technician has measured them and synced."
-        />
-      </Card>
+      <NoReadingsCard
+        icon={mdiDotsGrid}
+        title="No floor readings yet"
+        description="Floor elevations appear here once the technician has measured them and synced."
+      />
     );
 
   const { outline } = content.plan;

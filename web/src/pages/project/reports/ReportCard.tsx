@@ -14,6 +14,7 @@ import {
 } from '@levelmark/core';
 import { Badge, Button, Card, Group, Stack, Text, Title } from '@mantine/core';
 import { mdiFileDocumentOutline, mdiLinkVariant, mdiTrayArrowDown } from '@mdi/js';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
@@ -34,6 +35,12 @@ export function ReportCard({ report, projectContent }: ReportCardProps): ReactEl
   const linkState = getReportLinkState(report, nowMs);
   const fileUrl = findReportMedia(report, projectContent)?.remoteUrl;
   const surveys = describeSelectedSurveys(projectContent, report);
+  const isOutdated = isReportOutdated(report, projectContent);
+  const outdatedMessage = compact([
+    REPORT_OUTDATED_MESSAGE,
+    linkState === 'live' && 'Its link still opens this version.',
+    report === projectContent.reports.at(-1) && 'Generate a new PDF to share the changes.',
+  ]).join(' ');
 
   return (
     <Card component="article">
@@ -66,6 +73,7 @@ export function ReportCard({ report, projectContent }: ReportCardProps): ReactEl
           )}
           {fileUrl && linkState !== 'live' && (
             <Button
+              variant={isOutdated ? 'default' : 'filled'}
               leftSection={<Icon path={mdiLinkVariant} />}
               loading={shareRequest.isLoading}
               onClick={() => showResultToast(shareReport(report.id))}
@@ -80,9 +88,7 @@ export function ReportCard({ report, projectContent }: ReportCardProps): ReactEl
             message="The phone that made this report has not uploaded its PDF yet."
           />
         )}
-        {isReportOutdated(report, projectContent) && (
-          <Notice tone="warning" message={REPORT_OUTDATED_MESSAGE} />
-        )}
+        {isOutdated && <Notice tone="warning" message={outdatedMessage} />}
         {linkState === 'live' && <ShareLink report={report} project={projectContent.project} />}
       </Stack>
     </Card>

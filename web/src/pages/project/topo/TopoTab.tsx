@@ -14,7 +14,6 @@ import {
   TOPO_LAYER_LABELS,
 } from '@levelmark/core';
 import {
-  Card,
   Checkbox,
   Divider,
   NativeSelect,
@@ -27,11 +26,11 @@ import { mdiTexture } from '@mdi/js';
 import { type ReactElement, useMemo, useState } from 'react';
 import { FluidScene } from '../../../components/canvas/FluidScene';
 import { PlanCanvas } from '../../../components/canvas/PlanCanvas';
-import { EmptyState } from '../../../components/common/EmptyState';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Notice } from '../../../components/common/Notice';
 import { CanvasLayout } from '../../../components/layout/CanvasLayout';
 import { useSession } from '../../../services/SessionContext';
+import { NoReadingsCard } from '../NoReadingsCard';
 import { useSurveyContext } from '../projectContext';
 
 type ComparisonView = 'earlier' | 'change' | 'later';
@@ -57,13 +56,11 @@ export function TopoTab(): ReactElement {
 
   if (!surveyTopo.map)
     return (
-      <Card>
-        <EmptyState
-          icon={mdiTexture}
-          title={TOO_FEW_READINGS_MESSAGE}
-          description="The heat map appears once the technician has measured the floor and synced."
-        />
-      </Card>
+      <NoReadingsCard
+        icon={mdiTexture}
+        title={TOO_FEW_READINGS_MESSAGE}
+        description="The heat map appears once the technician has measured the floor and synced."
+      />
     );
 
   const { units } = company;

@@ -6,19 +6,19 @@ import {
   formatWallProfileTitle,
   listStationRows,
   PALETTE,
-  type StationRow,
   summarizeStationRows,
   type Vertex,
   type WallProfileHistory,
 } from '@levelmark/core';
-import { Box, Card, Flex, Group, Stack, Text, Title } from '@mantine/core';
+import { Box, Card, Flex, Group, Stack, Text, Title, useMatches } from '@mantine/core';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { FluidScene } from '../../../components/canvas/FluidScene';
 import { SceneImage } from '../../../components/canvas/SceneImage';
-import { type Column, DataTable } from '../../../components/common/DataTable';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { Notice } from '../../../components/common/Notice';
 import { useSession } from '../../../services/SessionContext';
+import { StationTable } from './StationTable';
 
 const LOCATION_SIZE = { widthPx: 76, heightPx: 76 };
 
@@ -29,6 +29,7 @@ interface WallProfileCardProps {
 
 export function WallProfileCard({ history, outline }: WallProfileCardProps): ReactElement {
   const { units } = useSession().company;
+  const chartHeightPx = useMatches({ base: 300, md: 400 });
   const title = formatWallProfileTitle(history, units);
   const rows = listStationRows(history, units);
   const { largestReadingMm, largestChangeMm } = summarizeStationRows(rows);
@@ -36,13 +37,6 @@ export function WallProfileCard({ history, outline }: WallProfileCardProps): Rea
   function formatValue(valueMm: number | undefined): string {
     return valueMm === undefined ? '–' : formatElevation(valueMm, units);
   }
-
-  const columns: Column<StationRow>[] = [
-    { header: 'Station', renderCell: ({ label }) => label },
-    { header: 'Earlier', align: 'right', renderCell: ({ earlierMm }) => formatValue(earlierMm) },
-    { header: 'Now', align: 'right', renderCell: ({ valueMm }) => <b>{formatValue(valueMm)}</b> },
-    { header: 'Change', align: 'right', renderCell: ({ changeMm }) => formatValue(changeMm) },
-  ];
 
   return (
     <Card>
@@ -65,26 +59,23 @@ export function WallProfileCard({ history, outline }: WallProfileCardProps): Rea
           </Group>
           {history.referenceWarning && <Notice tone="warning" message={history.referenceWarning} />}
           <FigureRow
-            figures={[
+            figures={compact([
               { label: 'Largest reading', value: formatValue(largestReadingMm) },
-              { label: 'Largest change', value: formatValue(largestChangeMm) },
+              history.earlier.length > 0 && {
+                label: 'Largest change',
+                value: formatValue(largestChangeMm),
+              },
               { label: 'Stations', value: String(rows.length) },
-            ]}
+            ])}
           />
           <FluidScene
             label={`Chart of ${title}`}
-            heightPx={300}
+            heightPx={chartHeightPx}
             buildScene={(size) => buildWallChartScene(history, size, units)}
           />
         </Stack>
-        <Box w={{ md: 400 }}>
-          <DataTable
-            isCompact
-            label={`Stations of ${title}`}
-            columns={columns}
-            rows={rows}
-            getRowKey={({ distM }) => distM}
-          />
+        <Box w={{ md: 420 }}>
+          <StationTable history={history} />
         </Box>
       </Flex>
     </Card>
