@@ -35,7 +35,7 @@ test('shows an empty field as None', () => {
 test('shows a deletion of any record of the sample house', () => {
   for (const record of records) {
     expect(describeConflict({ ...record, deleted: true }, record, context).differences).toEqual([
-      { label: 'Item', currentText: 'Deleted', copyText: 'Kept' },
+      { label: 'State', currentText: 'Deleted', copyText: 'Kept' },
     ]);
   }
 });

@@ -37,6 +37,8 @@ export interface ConflictDescription {
   subtitle?: string;
   /** What happened, when one version deletes a whole project or survey. */
   explanation?: string;
+  /** The label of the button that keeps the current version. */
+  keepLabel: string;
   differences: FieldDifference[];
 }
 
@@ -81,7 +83,7 @@ export function formatRecordName(
 function describeDeletion(
   current: SyncedRecord,
   copy: SyncedRecord,
-): Pick<ConflictDescription, 'title' | 'explanation'> | undefined {
+): Partial<ConflictDescription> | undefined {
   if (!isIndexRecord(current) || current.deleted === copy.deleted) return undefined;
   const noun = current.recordType;
   if (current.deleted) {
@@ -93,6 +95,7 @@ function describeDeletion(
   return {
     title: `${capitalize(noun)} not deleted`,
     explanation: `This ${noun} was kept because it has work that the person deleting it had not seen.`,
+    keepLabel: `Keep ${noun}`,
   };
 }
 
@@ -128,6 +131,7 @@ export function describeConflict(
     title: formatRecordName(current, context.content.surveys),
     subtitle: survey && formatSurveyLabel(survey),
     differences,
+    keepLabel: 'Keep current',
     ...describeDeletion(current, copy),
   };
 }

@@ -174,5 +174,5 @@ function listTypeFields(record: SyncedRecord, context: DescriptionContext): Reco
 }
 
 export function listRecordFields(record: SyncedRecord, context: DescriptionContext): RecordFields {
-  return { Item: record.deleted ? 'Deleted' : 'Kept', ...listTypeFields(record, context) };
+  return { State: record.deleted ? 'Deleted' : 'Kept', ...listTypeFields(record, context) };
 }

@@ -61,7 +61,7 @@ export function ConflictCard({
   const session = useMemberSession();
   const keepCurrentVersions = useKeepCurrentVersions();
   const context = { content, companyData: useCompanyData(), units: useUnits() };
-  const { title, subtitle, explanation, differences } = describeConflict(
+  const { title, subtitle, explanation, keepLabel, differences } = describeConflict(
     conflict.current.record,
     conflict.copy.record,
     context,
@@ -94,7 +94,7 @@ export function ConflictCard({
           version={conflict.current}
           fields={differences.map(({ label, currentText }) => ({ label, text: currentText }))}
         >
-          <Button label="Keep current" onPress={() => keepCurrentVersions([conflict])} />
+          <Button label={keepLabel} onPress={() => keepCurrentVersions([conflict])} />
         </VersionPanel>
         <VersionPanel
           title="Other version"

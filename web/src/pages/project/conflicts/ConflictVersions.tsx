@@ -24,11 +24,15 @@ export function ConflictVersions({ copy, projectContent }: ConflictVersionsProps
   const dispatch = useAppDispatch();
   const stored = useAppSelector(({ sync }) => sync.storedRecords[record.projectId]?.[record.id]);
   const current = stored?.record ?? createTombstone(record);
-  const { title, subtitle, explanation, differences } = describeConflict(current, record, {
-    content: projectContent,
-    companyData,
-    units: companyData.company.units,
-  });
+  const { title, subtitle, explanation, keepLabel, differences } = describeConflict(
+    current,
+    record,
+    {
+      content: projectContent,
+      companyData,
+      units: companyData.company.units,
+    },
+  );
 
   function getAuthorName(memberId: string | undefined): string {
     return companyData.members.find(({ id }) => id === memberId)?.name ?? '–';
@@ -75,7 +79,7 @@ export function ConflictVersions({ copy, projectContent }: ConflictVersionsProps
         <Button variant="default" onClick={() => dispatch(restoreConflictCopy(copy))}>
           {record.deleted ? 'Delete anyway' : 'Use the other version'}
         </Button>
-        <Button onClick={() => dispatch(keepCurrentVersion(copy))}>Keep current</Button>
+        <Button onClick={() => dispatch(keepCurrentVersion(copy))}>{keepLabel}</Button>
       </Group>
     </Stack>
   );
