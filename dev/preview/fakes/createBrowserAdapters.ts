@@ -1,9 +1,8 @@
-import { createFakeDepthScanner } from '@levelmark/dev/fakes/depthScanner';
 import { createFakeHardware } from '@levelmark/dev/fakes/hardware';
 import { createFakeMonitor } from '@levelmark/dev/fakes/monitor';
 import type { Adapters } from '@levelmark/mobile/services/adapters/types';
 
-import { BrowserCaptureView } from './BrowserCaptureView';
+import { createBrowserDepthScanner } from './depthScanner';
 import { browserFileSystem } from './fileSystem';
 import { browserImageProcessor } from './imageProcessor';
 import { BrowserDatePicker, browserDocumentPicker, browserImagePicker } from './pickers';
@@ -11,7 +10,7 @@ import { createBrowserPrinter } from './printer';
 import { browserSharing } from './sharing';
 import { createBrowserStore } from './storage';
 
-/** `parameters` may hold `camera=denied`, `location=denied` and `scanner=supported`. */
+/** `parameters` holds the switches that docs/architecture.md lists. */
 export function createBrowserAdapters(apiUrl: string, parameters: URLSearchParams): Adapters {
   const networkMonitor = createFakeMonitor();
   window.addEventListener('online', () => networkMonitor.setState(true));
@@ -24,12 +23,15 @@ export function createBrowserAdapters(apiUrl: string, parameters: URLSearchParam
       isCameraDenied: parameters.has('camera', 'denied'),
       isLocationDenied: parameters.has('location', 'denied'),
     }),
-    ...(parameters.has('scanner', 'supported') && {
-      depthScanner: createFakeDepthScanner(BrowserCaptureView),
+    ...(parameters.has('scanner') && {
+      depthScanner: createBrowserDepthScanner(parameters.get('scanner')),
     }),
     networkMonitor,
     foregroundMonitor,
-    keyValueStore: createBrowserStore('levelmark-storage'),
+    keyValueStore: createBrowserStore('levelmark-storage', {
+      isFull: parameters.has('storage', 'full'),
+      unreadableKeyPart: parameters.get('unreadable'),
+    }),
     secureStore: createBrowserStore('levelmark-secrets'),
     fileSystem: browserFileSystem,
     imageProcessor: browserImageProcessor,
