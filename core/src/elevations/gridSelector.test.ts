@@ -83,6 +83,18 @@ describe('createElevationGridSelector', () => {
     expect(selectGrid(addReading(content, { x: 3, y: 3 }, 5)).route).toBe(route);
   });
 
+  it('drops an outlier whose reading is replaced by one against another reference', () => {
+    const selectGrid = createElevationGridSelector();
+    const node = createPositionNode({ x: 3, y: 3 });
+    const content = addReading(createPartialSurvey(5), node, 200);
+    expect(selectGrid(content).outlierNodeIds).toContain(node.nodeId);
+
+    const foreignReading = { ...createReading(content.survey, node, 0), referenceNodeId: 'other' };
+    const grid = selectGrid(applySurveyEdit(content, [foreignReading]));
+
+    expect(grid.outlierNodeIds).not.toContain(node.nodeId);
+  });
+
   it('adds a node to the route when addedNodes changes', () => {
     const selectGrid = createElevationGridSelector();
     const content = createPartialSurvey(2);

@@ -50,6 +50,9 @@ function updateGrid(
   if (!readings.every((reading) => isAtProposedNode(reading, grid))) return undefined;
 
   const index = indexElevations(next.content);
+  // A reading against another reference has no elevation, so its node would not be rechecked.
+  if (readings.some(({ nodeId }) => index.foreignNodeIds.has(nodeId))) return undefined;
+
   const { gridSpacingM } = next.content.survey;
   let { outlierNodeIds } = grid;
   for (const reading of readings) {
