@@ -105,9 +105,14 @@ function applyChange(change: ParsedChange, state: PushState, context: PushContex
   const limitRejection = findLimitRejection(record, itemCount);
   if (limitRejection) return { status: 'rejected', changeId, ...limitRejection };
 
+  const winner = numberWinner(resolution.winner.record, state);
+  // An assigned number can exceed the schema's range, and no client could then parse the record.
+  const error = isNumberedItem(winner) && syncedRecordSchema.safeParse(winner).error;
+  if (error) return { status: 'rejected', changeId, ...describeInvalidRecord(error) };
+
   state.version += 1;
   const written = {
-    record: numberWinner(resolution.winner.record, state),
+    record: winner,
     updatedBy: resolution.winner.updatedBy,
     version: state.version,
     editVersion: state.version,

@@ -31,6 +31,14 @@ test('gives two pins that are pushed at once different numbers', async ({ field,
   expect(results.map(([result]) => result.current.record.pinNumber).sort()).toEqual([1, 2]);
 });
 
+test('rejects a pin whose assigned number would not be a safe integer', async ({ field }) => {
+  const { survey } = await saveTestProject(field);
+  const pinNumber = Number.MAX_SAFE_INTEGER;
+  await saveRecords(field, [{ ...buildPhotoPin(survey, 'first', []), pinNumber }]);
+  const [result] = await field.push([{ ...buildPhotoPin(survey, 'second', []), pinNumber }]);
+  expect(result).toMatchObject({ status: 'rejected', code: 'invalid_record' });
+});
+
 test('keeps a survey with a reading that its deletion has not seen', async ({ field, office }) => {
   const { survey } = await saveTestProject(field);
   await saveRecords(field, [buildReading(survey, 0, 7)]);
