@@ -10,7 +10,7 @@ export async function registerOpenApi(app: App, { publicUrl }: ServerDependencie
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Levelmark API', version: '1.0.0' },
+      info: { title: 'Levelmark API', version: '1.1.0' },
       servers: [{ url: publicUrl }],
       security: [{ bearerToken: [] }, { sessionCookie: [] }],
       components: {
