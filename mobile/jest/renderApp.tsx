@@ -11,6 +11,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function selectTab(name: string): Promise<void> {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
 /** Renders the whole app against the in-memory API, which holds `records`, and signs in. */
 export async function renderSignedInApp(
   records: readonly SyncedRecord[],

@@ -20,7 +20,7 @@ const storedDraftSchema = z.object({
 
 /** Stores the unclosed outline or room on the device, and restores it when the plan opens again. */
 export function useStoredDraft({ state, dispatch }: PlanEditor): void {
-  const { content, canvas } = useWorkspace();
+  const { content, canvas, focusId } = useWorkspace();
   const { keyValueStore, crashReporter } = useAdapters();
   const storageKey = getSurveyStateKey(useMember().id, 'planDraft.v1', content.survey.id);
   const framingKey = getFramingKey(content.plan);
@@ -29,21 +29,37 @@ export function useStoredDraft({ state, dispatch }: PlanEditor): void {
     ? JSON.stringify({ tool: state.tool, points: state.draftPoints, framingKey })
     : undefined;
 
-  const restoreDraft = useEffectEvent((json: string | null) => {
-    if (json === null) return;
-    const storedDraft = storedDraftSchema.parse(JSON.parse(json));
-    if (storedDraft.framingKey !== framingKey) return;
-    dispatch({ type: 'restoreDraft', tool: storedDraft.tool, points: storedDraft.points });
-    canvas.fitBounds(getEditorBounds(content, storedDraft.points));
+  const restoreDraft = useEffectEvent(async (json: string) => {
+    // A draft that was started during the read has replaced the stored one.
+    if (state.draftPoints.length > 0) return;
+    const {
+      tool,
+      points,
+      framingKey: storedFramingKey,
+    } = storedDraftSchema.parse(JSON.parse(json));
+    if (storedFramingKey !== framingKey) {
+      await keyValueStore.removeItem(storageKey);
+      return;
+    }
+    // The record that the route selects stays in view, and the draft stays stored.
+    if (focusId !== undefined) return;
+    dispatch({ type: 'restoreDraft', tool, points });
+    canvas.fitBounds(getEditorBounds(content, points));
   });
   useEffect(() => {
+    let isMounted = true;
     keyValueStore
       .getItem(storageKey)
-      .then((json) => restoreDraft(json))
+      .then(async (json) => {
+        if (isMounted && json !== null) await restoreDraft(json);
+      })
       .catch((error: unknown) => {
         reportError(crashReporter, 'readPlanDraft', error);
         showErrorToast('Couldn’t load the unfinished shape.');
       });
+    return () => {
+      isMounted = false;
+    };
   }, [keyValueStore, crashReporter, storageKey]);
 
   // The editor starts without a draft, which must not erase the stored one.

@@ -3,13 +3,9 @@ import { buildSampleHouse } from '@levelmark/dev/seed/sampleHouse';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
-import { pressButton, renderSignedInApp } from '../../../../jest/renderApp';
+import { pressButton, renderSignedInApp, selectTab } from '../../../../jest/renderApp';
 
 const { content, earlier, later } = buildSampleHouse();
-
-async function selectTab(name: string) {
-  await fireEvent.press(await screen.findByRole('tab', { name }));
-}
 
 async function openTopo(...surveys: SurveyContent[]) {
   await renderSignedInApp([content.project, ...surveys.flatMap(listSurveyRecords)]);
