@@ -2,7 +2,6 @@ import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { PhotosAndCracksScreen } from '../screens/PhotosAndCracksScreen';
@@ -22,9 +21,8 @@ import { useAdapters } from '../services/adapters/AdaptersContext';
 import { NAVIGATION_THEME } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
+import { useAllowedOrientation } from './useAllowedOrientation';
 
-// A phone on its side has no room for a canvas and a keypad.
-const LANDSCAPE_MIN_HEIGHT = 600;
 // The back swipe of iOS would take over a drag on a canvas.
 const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false };
 // From iOS 26 the back swipe starts anywhere, and would take over a swipe to the previous photo.
@@ -34,8 +32,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   const { depthScanner } = useAdapters();
-  const { width, height } = useWindowDimensions();
-  const orientation = Math.min(width, height) < LANDSCAPE_MIN_HEIGHT ? 'portrait_up' : 'default';
+  const orientation = useAllowedOrientation();
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator
