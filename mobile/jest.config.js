@@ -31,6 +31,7 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: [
       ...preset.setupFiles,
+      '<rootDir>/jest/disableAnimations.ts',
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',
     ],
