@@ -1,5 +1,6 @@
 import {
   attachUnderlay,
+  getUnderlayImage,
   hasSeriesReadings,
   type Media,
   type ProjectContent,
@@ -29,11 +30,9 @@ export function UnderlayPage({ content, projectContent }: UnderlayPageProps): Re
   const openSheet = (): void => setIsSheetOpen(true);
 
   const saveUnderlay = (media: Media): void => {
-    const { id: mediaId, widthPx, heightPx } = media;
-    if (!widthPx || !heightPx) throw new Error(`Media ${mediaId} must have widthPx and heightPx`);
-    saveEdit([media, attachUnderlay(plan, { mediaId, widthPx, heightPx })]);
+    saveEdit([media, attachUnderlay(plan, getUnderlayImage(media))]);
   };
-  const underlayImport = useUnderlayImport(survey.projectId, saveUnderlay);
+  const underlayImport = useUnderlayImport(survey, saveUnderlay);
   const sourceActions = listSourceActions(
     underlayImport.importFromSource,
     underlay && (() => saveEdit([removeUnderlay(plan)])),

@@ -1,9 +1,7 @@
-import { LIMITS, type Media, type PageImage } from '@levelmark/core';
-import { useRoute } from '@react-navigation/native';
+import { LIMITS, type Media, type PageImage, type Survey } from '@levelmark/core';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import type { ScreenProps } from '../../../navigation/types';
 import { useAdapters } from '../../../services/adapters/AdaptersContext';
 import type { PickedDocument } from '../../../services/adapters/pickers';
 import { renderPdfPages } from '../../../services/api/endpoints';
@@ -35,7 +33,7 @@ function createFailedState(failure: ImportFailure): ImportState {
 
 /** Turns a photo or a PDF page into a media record. Each step resolves to the next state. */
 export function useUnderlayImport(
-  projectId: string,
+  { id: surveyId, projectId }: Survey,
   onImport: (media: Media) => void,
 ): UnderlayImport {
   const {
@@ -46,7 +44,6 @@ export function useUnderlayImport(
     imagePicker,
     keyValueStore,
   } = useAdapters();
-  const { surveyId } = useRoute<ScreenProps<'Underlay'>['route']>().params;
   const { httpClient } = useServices();
   const mediaService = useMediaService();
   const { isOnline } = useSyncStatus();
