@@ -13,7 +13,7 @@ const BACKING_RADIUS_PX = 3;
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 export interface LabelOptions extends Partial<
-  Pick<TextPrimitive, 'fill' | 'fontWeight' | 'textAnchor' | 'transform'>
+  Pick<TextPrimitive, 'fill' | 'fontWeight' | 'textAnchor'>
 > {
   fontSize: number;
   /** The fill of a translucent box that keeps the text readable over lines and colours. */
