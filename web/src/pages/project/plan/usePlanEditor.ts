@@ -8,6 +8,7 @@ import {
   type SurveyEditor,
   type Viewport,
 } from '@levelmark/core';
+import { useCallbackRef } from '@mantine/hooks';
 import { useRef, useState } from 'react';
 import { useSearchParams } from 'react-router';
 import { v4 as createId } from 'uuid';
@@ -60,20 +61,22 @@ export function usePlanEditor(): PlanEditor {
   // Several pointer events can arrive between two renders.
   const stateRef = useRef(state);
 
-  function sendEvent(event: PlanEditorEvent, viewport = COMMAND_VIEWPORT): PlanEditorState {
-    const result = reducePlanEditor(stateRef.current, event, {
-      content,
-      surveys: projectContent.surveys,
-      viewport,
-      units: company.units,
-      createId,
-    });
-    if (result.error !== undefined) showErrorToast(rewordForMouse(result.error));
-    if (result.edit) editor.saveEdit(result.edit);
-    stateRef.current = result.state;
-    setState(result.state);
-    return result.state;
-  }
+  const sendEvent = useCallbackRef(
+    (event: PlanEditorEvent, viewport: Viewport = COMMAND_VIEWPORT): PlanEditorState => {
+      const result = reducePlanEditor(stateRef.current, event, {
+        content,
+        surveys: projectContent.surveys,
+        viewport,
+        units: company.units,
+        createId,
+      });
+      if (result.error !== undefined) showErrorToast(rewordForMouse(result.error));
+      if (result.edit) editor.saveEdit(result.edit);
+      stateRef.current = result.state;
+      setState(result.state);
+      return result.state;
+    },
+  );
 
   return { state, sendEvent, ...addDraftUndo(editor, state, sendEvent) };
 }
