@@ -87,7 +87,10 @@ function moveDoors(
   editedRooms: readonly PlanItem[],
 ): PlanItem[] {
   const roomMoves = listRoomMoves(planItems, editedRooms);
+  const movedWalls = [...outlineMoves, ...roomMoves].filter(hasMoved).map(({ before }) => before);
   return filterItemsByKind(planItems, 'door').flatMap((door) => {
+    // This runs on each frame of a drag, and `findDoorMove` searches every wall.
+    if (!movedWalls.some((wall) => isDoorInWall(door, wall))) return [];
     const move = findDoorMove(door, outlineMoves, roomMoves);
     if (!move) return [];
     const center = movePointWithWall(getMidpoint(getDoorOpening(door)), move);
