@@ -3,6 +3,9 @@ import { getElevationUnit, METERS_PER_FOOT, MM_PER_INCH, MM_PER_METER } from './
 
 export const MINUS_SIGN = '−';
 
+const NO_BREAK_SPACE = '\u00A0';
+const FEET_AND_INCHES_PATTERN = /\d' \d+( \d\/\d)?"/g;
+const VALUE_WITH_UNIT_PATTERN = /\d( \d+\/\d+)? (in|ft|sq ft|mm|m)\b/g;
 const QUARTER_INCHES_PER_FOOT = 48;
 const QUARTER_FRACTIONS = ['', ' 1/4', ' 1/2', ' 3/4'];
 // Rounds a binary approximation of a half step, such as 0.15 in, away from zero.
@@ -72,4 +75,13 @@ export function formatArea(areaM2: number, units: UnitSystem): string {
 /** Formats a count with its noun: `1 reading`, `91 readings`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** Replaces the spaces within each measurement of `text`, such as `12' 6"`, with no-break spaces. */
+export function preventMeasurementBreaks(text: string): string {
+  const replaceSpaces = (measurement: string): string =>
+    measurement.replaceAll(' ', NO_BREAK_SPACE);
+  return text
+    .replace(FEET_AND_INCHES_PATTERN, replaceSpaces)
+    .replace(VALUE_WITH_UNIT_PATTERN, replaceSpaces);
 }

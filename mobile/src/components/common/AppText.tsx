@@ -1,3 +1,4 @@
+import { preventMeasurementBreaks } from '@levelmark/core';
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
@@ -8,8 +9,17 @@ interface AppTextProps extends TextProps {
   color?: string;
 }
 
-export function AppText({ variant = 'body', color, style, ...props }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  color,
+  style,
+  children,
+  ...props
+}: AppTextProps): ReactElement {
+  const canWrap = typeof children === 'string' && props.numberOfLines !== 1;
   return (
-    <Text {...props} style={[TEXT_STYLES[variant], color !== undefined && { color }, style]} />
+    <Text {...props} style={[TEXT_STYLES[variant], color !== undefined && { color }, style]}>
+      {canWrap ? preventMeasurementBreaks(children) : children}
+    </Text>
   );
 }
