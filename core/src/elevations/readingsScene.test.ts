@@ -7,11 +7,12 @@ import { buildReadingsScene } from './readingsScene';
 
 const content = createFloorSurvey({ shape: FLOOR_SHAPES.tilt });
 
-function listLabels(pxPerM: number): string[] {
+function listLabels(pxPerM: number, labelMarginPx = 0): string[] {
   const viewport = centerViewport({ x: 6, y: 8 }, pxPerM, { widthPx: 2000, heightPx: 2000 });
   const scene = buildReadingsScene(buildElevationGrid(content), viewport, {
     contourIntervalMm: 5,
     units: 'metric',
+    labelMarginPx,
   });
   return scene.flatMap((primitive) => (primitive.type === 'text' ? primitive.text : []));
 }
@@ -23,6 +24,10 @@ describe('buildReadingsScene', () => {
 
   it('thins the labels when zoomed out', () => {
     expect(listLabels(6).length).toBeLessThan(content.readings.length / 4);
+  });
+
+  it('thins the labels further with a margin', () => {
+    expect(listLabels(10, 12).length).toBeLessThan(listLabels(10).length);
   });
 
   it('keeps the labels of the high and the low when zoomed out', () => {

@@ -35,6 +35,8 @@ const EXTREME_PRIORITY = 1;
 interface ReadingsSceneOptions {
   contourIntervalMm: number;
   units: UnitSystem;
+  /** The space kept free around each label, except those of the high, the low and outliers. */
+  labelMarginPx?: number;
 }
 
 interface ChipStyle {
@@ -109,7 +111,7 @@ function compareChips(first: ReadingChip, second: ReadingChip): number {
 export function buildReadingsScene(
   grid: ElevationGrid,
   viewport: Viewport,
-  { contourIntervalMm, units }: ReadingsSceneOptions,
+  { contourIntervalMm, units, labelMarginPx = 0 }: ReadingsSceneOptions,
 ): Scene {
   const included = grid.elevations.filter(({ isExcluded }) => !isExcluded);
   const extremes = [maxBy, minBy].map((pick) => pick(included, ({ valueMm }) => valueMm));
@@ -139,7 +141,13 @@ export function buildReadingsScene(
   const obstacles = referenceCenters.map((center) =>
     expandBounds(getBounds([center]), REFERENCE_RADIUS_PX),
   );
-  const labeledChips = new Set(removeOverlappingLabels(chips, obstacles));
+  const candidates = chips.map((chip) => ({
+    chip,
+    bounds: chip.priority > 0 ? chip.bounds : expandBounds(chip.bounds, labelMarginPx),
+  }));
+  const labeledChips = new Set(
+    removeOverlappingLabels(candidates, obstacles).map(({ chip }) => chip),
+  );
 
   return [
     ...grid.route

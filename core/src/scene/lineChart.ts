@@ -14,6 +14,7 @@ const LEGEND_SAMPLE_WIDTH_PX = 16;
 const MIN_TICK_COUNT = 3;
 const X_TICK_SPACING_PX = 70;
 const Y_TICK_SPACING_PX = 44;
+const MIN_Y_LABEL_SPACING_PX = 14;
 const TICK_LABEL_STYLE = { fontSize: 11, fontWeight: 400, fill: PALETTE.secondaryText } as const;
 
 export interface ChartPoint {
@@ -105,6 +106,14 @@ export function buildLineChartScene({ series, size, units, isVertical }: LineCha
   const getY = (value: number): number => bottom - getAxisFraction(value, yAxis) * (bottom - top);
   const projectPoint = ({ distM, valueMm }: ChartPoint): Point =>
     isVertical ? { x: getX(valueMm), y: getY(distM) } : { x: getX(distM), y: getY(valueMm) };
+  // A short chart labels only every nth tick, counted from 0.
+  const yLabelStep = Math.ceil(
+    (MIN_Y_LABEL_SPACING_PX * (yAxis.ticks.length - 1)) / (bottom - top),
+  );
+  const zeroIndex = yAxis.ticks.findIndex(({ value }) => value === 0);
+  const labeledYTicks = yAxis.ticks.filter(
+    (_tick, index) => (index - zeroIndex) % yLabelStep === 0,
+  );
   const yLabelStyle = { ...TICK_LABEL_STYLE, textAnchor: 'end' } as const;
   const unitPosition = isVertical ? { x: size.widthPx, y: bottom } : { x: left - 10, y: 6 };
 
@@ -119,7 +128,7 @@ export function buildLineChartScene({ series, size, units, isVertical }: LineCha
     ...xAxis.ticks.flatMap(({ value, label }) =>
       createLabel(label, { x: getX(value), y: bottom + 16 }, TICK_LABEL_STYLE),
     ),
-    ...yAxis.ticks.flatMap(({ value, label }) =>
+    ...labeledYTicks.flatMap(({ value, label }) =>
       createLabel(label, { x: left - 10, y: getY(value) }, yLabelStyle),
     ),
     ...createLabel(getElevationUnit(units), unitPosition, yLabelStyle),

@@ -1,20 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SectionTitle } from '../common/SectionTitle';
 
 const MIN_HEIGHT = 120;
 
-/** Fills the free height of a side panel and scrolls by itself, so the controls around it stay in view. */
-export function PanelList({
-  title,
-  children,
-}: {
+interface PanelListProps {
   title?: string;
+  ref?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Fills the free height of a side panel and scrolls by itself, so the controls around it stay in view. */
+export function PanelList({ title, ref, children }: PanelListProps): ReactElement {
   return (
-    <ScrollView nestedScrollEnabled style={styles.list}>
+    <ScrollView ref={ref} nestedScrollEnabled style={styles.list}>
       {title !== undefined && <SectionTitle isFlush>{title}</SectionTitle>}
       {children}
     </ScrollView>

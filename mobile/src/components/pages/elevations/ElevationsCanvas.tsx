@@ -24,6 +24,9 @@ import type { NodeSelection } from './useNodeSelection';
 const TAP_RADIUS_PX = 36;
 /** A long press this near to a node is a slow tap on it. */
 const LONG_PRESS_RADIUS_PX = 10;
+// On a denser grid, values packed edge to edge would hide the walls.
+const OVERVIEW_MAX_PITCH_PX = 20;
+const OVERVIEW_LABEL_MARGIN_PX = 12;
 
 interface ElevationsCanvasProps {
   selection: NodeSelection;
@@ -38,9 +41,11 @@ export function ElevationsCanvas({ selection, actions }: ElevationsCanvasProps):
   const { grid, selectedNode, selectNode, addNode } = selection;
   const { viewport } = canvas;
 
+  const isOverview = content.survey.gridSpacingM * viewport.pxPerM < OVERVIEW_MAX_PITCH_PX;
+  const labelMarginPx = isOverview ? OVERVIEW_LABEL_MARGIN_PX : 0;
   const readingsScene = useMemo(
-    () => buildReadingsScene(grid, viewport, { contourIntervalMm, units }),
-    [grid, viewport, contourIntervalMm, units],
+    () => buildReadingsScene(grid, viewport, { contourIntervalMm, units, labelMarginPx }),
+    [grid, viewport, contourIntervalMm, units, labelMarginPx],
   );
 
   const findNodeNear = (point: Point, radiusPx: number): SurveyNode | undefined => {

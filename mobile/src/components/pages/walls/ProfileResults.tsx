@@ -1,5 +1,6 @@
 import {
   describePositiveDirection,
+  formatCalendarDate,
   formatCount,
   formatElevation,
   listStationRows,
@@ -32,7 +33,7 @@ export function ProfileResults({ history, onDelete }: ProfileResultsProps): Reac
   const units = useUnits();
   const isWideLayout = useIsWideLayout();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const hasEarlierProfile = history.earlier.length > 0;
+  const [earlierProfile] = history.earlier;
   const rows = listStationRows(history, units);
   const { largestReadingMm, largestChangeMm } = summarizeStationRows(rows);
   if (largestReadingMm === undefined) {
@@ -56,10 +57,12 @@ export function ProfileResults({ history, onDelete }: ProfileResultsProps): Reac
   const note = (
     <AppText variant="caption">
       {describePositiveDirection(history.profile.profileType)}
-      {!hasEarlierProfile && ' There is no earlier profile here to compare with.'}
+      {earlierProfile
+        ? ` Changes are since ${formatCalendarDate(earlierProfile.date)}.`
+        : ' There is no earlier profile here to compare with.'}
     </AppText>
   );
-  const table = <StationTable rows={rows} hasEarlierProfile={hasEarlierProfile} />;
+  const table = <StationTable rows={rows} hasEarlierProfile={earlierProfile !== undefined} />;
 
   return (
     <>

@@ -16,6 +16,8 @@ import { useIsWideLayout } from '../../layout/useIsWideLayout';
 
 const CELL_WIDTH = 76;
 const CELL_PITCH = CELL_WIDTH + SPACING.sm;
+const ROW_PITCH = SIZES.button + SPACING.sm;
+const GRID_COLUMN_COUNT = Math.floor(SIZES.sidePanelWidth / CELL_PITCH);
 
 interface StationPickerProps {
   profile: WallProfile;
@@ -25,7 +27,7 @@ interface StationPickerProps {
   addButton: ReactNode;
 }
 
-/** A grid on a tablet. On a phone, a row that keeps the selected station and its predecessor in view. */
+/** A grid on a tablet, or a row on a phone. It keeps the selected station and its predecessor in view. */
 export function StationPicker({
   profile,
   distancesM,
@@ -36,10 +38,13 @@ export function StationPicker({
   const units = useUnits();
   const isWideLayout = useIsWideLayout();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scrollOffset = Math.max(distancesM.indexOf(selectedDistM) - 1, 0) * CELL_PITCH;
+  const previousIndex = Math.max(distancesM.indexOf(selectedDistM) - 1, 0);
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
+    const rowIndex = Math.floor(previousIndex / GRID_COLUMN_COUNT);
+    scrollViewRef.current?.scrollTo(
+      isWideLayout ? { y: rowIndex * ROW_PITCH } : { x: previousIndex * CELL_PITCH },
+    );
+  }, [previousIndex, isWideLayout]);
 
   const cells = distancesM.map((distM) => {
     const station = findStation(profile, distM);
@@ -66,7 +71,7 @@ export function StationPicker({
 
   if (isWideLayout) {
     return (
-      <PanelList>
+      <PanelList ref={scrollViewRef}>
         <View style={[styles.cells, styles.grid]}>
           {cells}
           {addButton}

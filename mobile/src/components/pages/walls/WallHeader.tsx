@@ -27,7 +27,7 @@ export function WallHeader({
 }: WallHeaderProps): ReactElement {
   const units = useUnits();
   const isWideLayout = useIsWideLayout();
-  const { wallKey, distanceAlongWallM } = history.profile;
+  const { wallKey, profileType, distanceAlongWallM } = history.profile;
   const content = (
     <>
       <View style={styles.text}>
@@ -39,7 +39,7 @@ export function WallHeader({
           variant="secondary"
           color={COLORS.text}
         >
-          {formatProfileType(history.profile, units)}
+          {profileType === 'level' ? 'Level profile' : formatProfileType(history.profile, units)}
         </AppText>
         <AppText maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE} variant="caption">
           {caption}
