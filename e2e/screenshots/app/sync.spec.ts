@@ -77,3 +77,26 @@ test('a deleted survey', async ({ page, context, server, saveScreenshot }) => {
   await tapButton(page, 'Review');
   await saveScreenshot('conflicts-survey-not-deleted');
 });
+
+test('several conflicts', async ({ page, context, server, saveScreenshot }) => {
+  await goOffline(page);
+  await editProjectNotes(page, 'Sample Residence', NOTES);
+  await deleteLatestSurvey(page);
+  await editProjectRemotely(server.url, 'Sample Residence', { notes: 'Call before arriving.' });
+  await editReadingRemotely(server.url);
+  await context.setOffline(false);
+  await openProject(page);
+  await tapButton(page, 'Review');
+  await tapButton(page, 'Keep all current versions');
+  await saveScreenshot('conflicts-keep-all');
+});
+
+test('an expired session', async ({ page, context, saveScreenshot }) => {
+  await goOffline(page);
+  await page.route('**/sync', (route) =>
+    route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+  );
+  await context.setOffline(false);
+  await getVisibleText(page, 'Your session has ended').waitFor();
+  await saveScreenshot('sign-in-session-ended');
+});

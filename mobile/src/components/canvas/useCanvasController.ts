@@ -16,7 +16,7 @@ import { type CanvasTransform, scaleTransform } from './canvasTransform';
 const FIT_PADDING_PX = 36;
 // Keep a fitted drawing clear of the hint and of the buttons.
 const FIT_INSETS_PX = {
-  tall: { top: 24, bottom: 44, side: 0 },
+  tall: { top: 24, bottom: 52, side: 0 },
   short: { top: 16, bottom: 4, side: 36 },
 };
 const TALL_CANVAS_MIN_HEIGHT_PX = 320;

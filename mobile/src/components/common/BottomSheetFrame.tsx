@@ -8,10 +8,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { SheetPlacementContext } from './sheetContexts';
-
-const MAX_WIDTH = 560;
 
 interface BottomSheetFrameProps {
   onClose: () => void;
@@ -51,7 +49,7 @@ export function BottomSheetFrame({ onClose, children }: BottomSheetFrameProps): 
       topInset={insets.top + SPACING.xl}
       backdropComponent={SheetBackdrop}
       onClose={handleClose}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+      style={{ marginHorizontal: Math.max(0, (width - SIZES.contentMaxWidth) / 2) }}
       backgroundStyle={styles.background}
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}

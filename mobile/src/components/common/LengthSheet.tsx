@@ -50,7 +50,7 @@ export function LengthSheet({
     <Sheet title={title} onClose={onClose}>
       <PanelActions>
         <KeypadDisplay
-          caption="Length"
+          caption={units === 'imperial' ? 'Feet and inches' : 'Meters'}
           text={text}
           placeholder={initialMm === undefined ? undefined : formatMm(initialMm)}
           unit={/^[\d.]+$/.test(text) ? getDistanceUnit(units) : undefined}

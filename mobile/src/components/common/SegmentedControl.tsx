@@ -12,6 +12,9 @@ import {
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+/** With more segments, an equal share of a small phone is too narrow for a long label. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -33,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length <= MAX_EQUAL_SEGMENT_COUNT && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -56,6 +59,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.tile, backgroundColor: COLORS.segmentTrack },
   target: { flexGrow: 1, flexShrink: 1, height: SIZES.touchTarget, padding: 3 },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flex: 1,
     paddingHorizontal: SPACING.xs,

@@ -10,6 +10,9 @@ import { IconButton } from './IconButton';
 import { SidePanelTopContext } from './sheetContexts';
 import { SideSheetFrame } from './SideSheetFrame';
 
+/** Aligns the title's first line with the close button. */
+const TITLE_OFFSET = SPACING.md;
+
 interface SheetProps {
   title: string;
   subtitle?: string;
@@ -56,6 +59,6 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 }
 
 const styles = StyleSheet.create({
-  header: { marginRight: -SPACING.sm, flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1 },
+  header: { marginRight: -SPACING.sm, flexDirection: 'row', alignItems: 'flex-start' },
+  titles: { flex: 1, paddingTop: TITLE_OFFSET },
 });

@@ -1,4 +1,5 @@
 import type { ProjectContent } from '@levelmark/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useOpenedProject, useProject, useSyncNow, useSyncStatus } from '../../services/hooks';
@@ -34,9 +35,10 @@ interface ProjectContentLoaderProps {
 export function ProjectContentLoader({
   projectId,
   title,
-  hasBackButton,
+  hasBackButton = true,
   children,
 }: ProjectContentLoaderProps): ReactNode {
+  const navigation = useNavigation();
   const project = useProject(projectId);
   const state = useOpenedProject(projectId);
   if (state.status === 'ready') return children(state.content);
@@ -58,7 +60,16 @@ export function ProjectContentLoader({
           icon="delete-outline"
           title="This project was deleted"
           message="For 30 days you can restore it from Settings, under Recently deleted."
-        />
+        >
+          {hasBackButton && (
+            <Button
+              label="Back to projects"
+              onPress={() =>
+                navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Projects' }))
+              }
+            />
+          )}
+        </EmptyState>
       )}
     </Screen>
   );

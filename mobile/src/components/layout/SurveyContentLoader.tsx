@@ -1,6 +1,8 @@
 import type { ProjectContent, SurveyContent } from '@levelmark/core';
 import type { ReactElement, ReactNode } from 'react';
 
+import { useOpenProject } from '../../navigation/useOpenProject';
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ProjectContentLoader } from './ProjectContentLoader';
 import { Screen } from './Screen';
@@ -19,6 +21,7 @@ export function SurveyContentLoader({
   title,
   children,
 }: SurveyContentLoaderProps): ReactElement {
+  const openProject = useOpenProject();
   return (
     <ProjectContentLoader projectId={projectId} title={title}>
       {(projectContent) => {
@@ -29,8 +32,10 @@ export function SurveyContentLoader({
             <EmptyState
               icon="delete-outline"
               title="This survey was deleted"
-              message="Go back to see the project’s other surveys."
-            />
+              message="For 30 days you can restore it from Settings, under Recently deleted."
+            >
+              <Button label="Back to the project" onPress={() => openProject(projectId)} />
+            </EmptyState>
           </Screen>
         );
       }}

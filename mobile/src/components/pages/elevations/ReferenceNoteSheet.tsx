@@ -27,7 +27,7 @@ export function ReferenceNoteSheet({
     >
       <TextField
         label="Where is it?"
-        placeholder="Hall tile, 2 ft from the kitchen doorway"
+        placeholder="Hall tile, just outside the kitchen doorway"
         multiline
         maxLength={LIMITS.textLength}
         value={note}

@@ -11,6 +11,8 @@ import { useWorkspace } from '../workspace/useWorkspace';
 import { ToolButton, type ToolButtonProps } from './ToolButton';
 import type { PlanEditor } from './usePlanEditor';
 
+const COLUMN_COUNT = 5;
+
 export function PlanToolbar({
   editor: { state, dispatch, setSheetName },
 }: {
@@ -49,11 +51,12 @@ export function PlanToolbar({
 
   return (
     <View role="toolbar" aria-label="Drawing tools" style={styles.toolbar}>
-      {chunk(buttons, Math.ceil(buttons.length / 2)).map((row, rowIndex) => (
+      {chunk(buttons, COLUMN_COUNT).map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((button) => (
             <ToolButton key={button.label} {...button} />
           ))}
+          {row.length < COLUMN_COUNT && <View style={{ flex: COLUMN_COUNT - row.length }} />}
         </View>
       ))}
     </View>

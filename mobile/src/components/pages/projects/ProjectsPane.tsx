@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: SPACING.lg,
     bottom: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
     boxShadow: SHADOWS.floating,
   },
 });

@@ -39,7 +39,14 @@ export function ScanCapture({ state, session }: ScanCaptureProps): ReactElement 
       subtitle={subtitle}
       isScrollable={false}
       hasBackButton={false}
-      headerActions={<Button label="Cancel" variant="link" onPress={() => navigation.goBack()} />}
+      headerActions={
+        <Button
+          label="Cancel"
+          variant="link"
+          onPress={() => navigation.goBack()}
+          style={styles.cancelButton}
+        />
+      }
       footer={
         <>
           {isBetweenRooms ? (
@@ -86,6 +93,7 @@ export function ScanCapture({ state, session }: ScanCaptureProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  cancelButton: { paddingHorizontal: SPACING.md },
   viewfinder: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.text },
   spinner: { position: 'absolute', inset: 0, backgroundColor: COLORS.backdrop },
   hint: { width: '100%', maxWidth: 420, alignSelf: 'center', padding: SPACING.lg },

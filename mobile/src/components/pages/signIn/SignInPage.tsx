@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { signInRequestSchema } from '@levelmark/core';
+import { ACCESS_REMOVED_MESSAGE, signInRequestSchema } from '@levelmark/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,6 +16,11 @@ import { AuthLayout } from './AuthLayout';
 
 const OFFLINE_MESSAGE =
   'Signing in needs an internet connection. After that, the app works offline.';
+
+function SessionEndNotice({ notice }: { notice: string }): ReactElement {
+  if (notice !== ACCESS_REMOVED_MESSAGE) return <Notice tone="warning" message={notice} />;
+  return <Notice tone="warning" title={notice} message="Your company admin can turn it back on." />;
+}
 
 export function SignInPage(): ReactElement {
   const navigation = useNavigation();
@@ -50,9 +55,7 @@ export function SignInPage(): ReactElement {
       }
     >
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-      {errorMessage === undefined && notice !== undefined && (
-        <Notice tone="warning" message={notice} />
-      )}
+      {errorMessage === undefined && notice !== undefined && <SessionEndNotice notice={notice} />}
       <FormTextField
         control={control}
         name="email"

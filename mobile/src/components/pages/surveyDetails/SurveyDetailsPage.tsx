@@ -73,7 +73,7 @@ export function SurveyDetailsPage({
           icon="check-circle-outline"
           title="Survey complete"
           subtitle={
-            survey.status === 'complete' ? 'It can still be edited' : 'Listed as a draft until then'
+            survey.status === 'complete' ? 'It can still be edited' : 'Now listed as a draft'
           }
           value={survey.status === 'complete'}
           onValueChange={(isComplete) =>
