@@ -14,6 +14,13 @@ export function selectTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
+/** A tablet shows some sections side by side, where a phone has a tab for each. */
+export async function showSection(page: Page, name: string): Promise<void> {
+  const tab = page.getByRole('tab', { name });
+  await tab.or(page.getByRole('heading', { name, exact: true })).waitFor();
+  if (await tab.isVisible()) await tab.click();
+}
+
 /** Covered screens stay mounted, so their text is left out. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true });

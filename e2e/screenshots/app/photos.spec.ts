@@ -1,4 +1,4 @@
-import { getButton, getVisibleText, openProject, selectTab, tapButton } from '../../support/app';
+import { getButton, getVisibleText, openProject, showSection, tapButton } from '../../support/app';
 import { test } from '../../support/fixtures';
 import { addLibraryPhoto, openPinSheet } from '../../support/photos';
 
@@ -10,7 +10,7 @@ test('photos and cracks', async ({ page, openApp, saveScreenshot }) => {
   await tapButton(page, 'Photo 2 of pin 2');
   await saveScreenshot('photo-viewer');
   await tapButton(page, 'Close photo');
-  await selectTab(page, 'Cracks');
+  await showSection(page, 'Cracks');
   await saveScreenshot('photos-cracks');
 });
 

@@ -1,4 +1,4 @@
-import { fillField, openProject, selectTab, tapButton } from '../../support/app';
+import { fillField, openProject, selectTab, showSection, tapButton } from '../../support/app';
 import { test } from '../../support/fixtures';
 
 test('captures sign-in', async ({ page, openApp, saveScreenshot }) => {
@@ -33,10 +33,13 @@ test('captures a first project', async ({ page, openApp, saveScreenshot }) => {
 test('captures the tabs and a project', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ account: 'admin' });
   await saveScreenshot('projects');
-  for (const name of ['Library', 'Equipment', 'Defaults', 'Settings']) {
-    await selectTab(page, name);
-    await saveScreenshot(`tab-${name.toLowerCase()}`);
+  await selectTab(page, 'Library');
+  for (const name of ['Symbols', 'Equipment', 'Defaults']) {
+    await showSection(page, name);
+    await saveScreenshot(`library-${name.toLowerCase()}`);
   }
+  await selectTab(page, 'Settings');
+  await saveScreenshot('settings');
   await selectTab(page, 'Projects');
   await openProject(page);
   await saveScreenshot('project');

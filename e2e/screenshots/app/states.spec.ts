@@ -10,6 +10,7 @@ import {
   openLatestSurvey,
   openProject,
   selectTab,
+  showSection,
   tapButton,
 } from '../../support/app';
 import { test } from '../../support/fixtures';
@@ -196,12 +197,12 @@ test('captures an underlay that is not on the device', async ({
 test('captures the empty states of a new company', async ({ page, openApp, saveScreenshot }) => {
   await openApp({ account: 'emptyCompany' });
   await selectTab(page, 'Library');
-  await selectTab(page, 'Equipment');
+  await showSection(page, 'Equipment');
   await saveScreenshot('state-no-equipment');
   await selectTab(page, 'Projects');
   await createProject(page, 'Cedar Ridge House');
   await tapButton(page, /^Photos/);
-  await selectTab(page, 'Cracks');
+  await showSection(page, 'Cracks');
   await saveScreenshot('state-no-cracks');
   await tapButton(page, 'Back');
   await openLatestSurvey(page, 'Elevations');

@@ -66,6 +66,7 @@ export const SIZES = {
   button: 52,
   keypadKey: 56,
   wideLayoutMinWidth: 768,
+  threeColumnMinWidth: 1080,
   tallWindowMinHeight: 700,
   sidePanelWidth: 360,
   contentMaxWidth: 640,

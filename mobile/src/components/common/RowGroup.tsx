@@ -1,30 +1,23 @@
-import { type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
-import { SectionTitle } from './SectionTitle';
+import { Section, type SectionProps } from './Section';
 import { SheetPlacementContext } from './sheetContexts';
 
-interface RowGroupProps {
-  title?: string;
-  children: ReactNode;
-}
-
 /** A card of `ListRow`, `SwitchRow` or `OptionRow` elements. */
-export function RowGroup({ title, children }: RowGroupProps): ReactElement {
+export function RowGroup({ title, children }: SectionProps): ReactElement {
   const isInSheet = use(SheetPlacementContext) !== undefined;
   return (
-    <View style={styles.group}>
-      {title !== undefined && <SectionTitle>{title}</SectionTitle>}
+    <Section title={title}>
       <View style={[styles.clip, !isInSheet && styles.card]}>
         <View style={styles.rows}>{children}</View>
       </View>
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACING.xs },
   clip: { overflow: 'hidden' },
   card: {
     paddingHorizontal: SPACING.lg,

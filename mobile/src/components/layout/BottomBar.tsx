@@ -9,11 +9,17 @@ function unwrapFragment(node: ReactNode): ReactNode {
   return isFragment ? node.props.children : node;
 }
 
+interface BottomBarProps {
+  isFullWidth?: boolean;
+  children: ReactNode;
+}
+
 /** Holds a screen's main actions above the home indicator, side by side at equal widths. */
-export function BottomBar({ children }: { children: ReactNode }): ReactElement {
+export function BottomBar({ isFullWidth = false, children }: BottomBarProps): ReactElement {
+  const maxWidth = isFullWidth ? undefined : SIZES.contentMaxWidth;
   return (
     <SafeAreaView edges={['bottom']} style={styles.bar}>
-      <View style={styles.actions}>
+      <View style={[styles.actions, { maxWidth }]}>
         {Children.map(unwrapFragment(children), (child) =>
           child ? <View style={styles.action}>{child}</View> : null,
         )}
@@ -31,12 +37,12 @@ const styles = StyleSheet.create({
   },
   actions: {
     width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.md,
   },
-  action: { flex: 1 },
+  action: { flex: 1, maxWidth: SIZES.contentMaxWidth },
 });

@@ -4,19 +4,19 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import { BottomBar } from './BottomBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { ScrollContent } from './ScrollContent';
+import { ScrollContent, type ScrollContentProps } from './ScrollContent';
 
-interface ScreenProps extends ScreenHeaderProps {
+interface ScreenProps extends ScreenHeaderProps, ScrollContentProps {
   /** The main actions, shown in a bar at the bottom. */
   footer?: ReactNode;
   /** When false, the content fills the screen without padding. */
   isScrollable?: boolean;
-  children: ReactNode;
 }
 
 export function Screen({
   footer,
   isScrollable = true,
+  isFullWidth,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -25,9 +25,13 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenHeader {...headerProps} />
       <View style={styles.body}>
-        {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
+        {isScrollable ? (
+          <ScrollContent isFullWidth={isFullWidth}>{children}</ScrollContent>
+        ) : (
+          children
+        )}
       </View>
-      {footer ? <BottomBar>{footer}</BottomBar> : null}
+      {footer ? <BottomBar isFullWidth={isFullWidth}>{footer}</BottomBar> : null}
     </KeyboardAvoidingView>
   );
 }

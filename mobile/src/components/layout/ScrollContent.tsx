@@ -4,13 +4,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '../../constants/theme';
 
-/** A scrolling column of cards, centred on a wide screen. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+export interface ScrollContentProps {
+  /** Removes the limit on the content's width, to make room for `Columns`. */
+  isFullWidth?: boolean;
+  children: ReactNode;
+}
+
+/** Scrolling cards, centred on a wide screen. */
+export function ScrollContent({ isFullWidth = false, children }: ScrollContentProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const maxWidth = isFullWidth ? undefined : SIZES.contentMaxWidth;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      contentContainerStyle={[
+        styles.content,
+        { maxWidth, paddingBottom: insets.bottom + SPACING.lg },
+      ]}
     >
       {children}
     </ScrollView>
@@ -21,7 +31,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
     alignSelf: 'center',
     paddingTop: SPACING.xs,
     paddingHorizontal: SPACING.lg,

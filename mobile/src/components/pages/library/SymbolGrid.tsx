@@ -7,11 +7,13 @@ import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { EmptyState } from '../../common/EmptyState';
 import { SymbolGlyph } from '../../common/SymbolGlyph';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 
 const GLYPH_SIZE = 36;
 
 export function SymbolGrid(): ReactElement {
   const symbols = useCompanyData().symbols.filter(({ deleted }) => !deleted);
+  const cellWidth = useIsWideLayout() ? '25%' : '33.33%';
   if (symbols.length === 0)
     return (
       <EmptyState
@@ -23,7 +25,7 @@ export function SymbolGrid(): ReactElement {
   return (
     <Card style={styles.grid}>
       {symbols.map(({ id, name, svgPath }) => (
-        <View key={id} accessible style={styles.cell}>
+        <View key={id} accessible style={[styles.cell, { width: cellWidth }]}>
           <SymbolGlyph svgPath={svgPath} size={GLYPH_SIZE} />
           <AppText variant="caption" color={COLORS.text} style={styles.name}>
             {name}
@@ -37,7 +39,6 @@ export function SymbolGrid(): ReactElement {
 const styles = StyleSheet.create({
   grid: { padding: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap', gap: 0 },
   cell: {
-    width: '33.33%',
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.xs,
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { SheetPlacementContext } from '../../common/sheetContexts';
-import { useIsWideLayout } from '../../layout/useIsWideLayout';
+import { useCanFitThreeColumns } from '../../layout/useCanFitThreeColumns';
 import { PhotoTile } from './PhotoTile';
 
 interface PhotoGridProps {
@@ -14,7 +14,7 @@ interface PhotoGridProps {
 
 export function PhotoGrid({ photos, onOpenPhoto }: PhotoGridProps): ReactElement {
   const isInSidePanel = use(SheetPlacementContext) === 'side';
-  const width = useIsWideLayout() && !isInSidePanel ? '25%' : '33.33%';
+  const width = useCanFitThreeColumns() && !isInSidePanel ? '25%' : '33.33%';
   return (
     <View style={styles.grid}>
       {photos.map(({ pin, media }, index) => (

@@ -1,33 +1,38 @@
-import {
-  countPhotosByTag,
-  countSurveyPhotos,
-  listCracks,
-  type ProjectContent,
-} from '@levelmark/core';
+import { countPhotosByTag, countSurveyPhotos, type ProjectContent } from '@levelmark/core';
 import { sumBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../../constants/theme';
-import { ChoiceChip } from '../../common/ChoiceChip';
-import { EmptyState } from '../../common/EmptyState';
+import { COLORS, SIZES, SPACING } from '../../../constants/theme';
+import { AppText } from '../../common/AppText';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { Screen } from '../../layout/Screen';
-import { CrackCard } from './CrackCard';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
+import { CrackList } from './CrackList';
 import { PhotoList } from './PhotoList';
-import { SurveyGroupedList } from './SurveyGroupedList';
+import { TagFilter } from './TagFilter';
 
 const TAB_OPTIONS = [
   { value: 'photos', label: 'Photos' },
   { value: 'cracks', label: 'Cracks' },
 ] as const;
 
+function PaneTitle({ children }: { children: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="title" style={styles.header}>
+      {children}
+    </AppText>
+  );
+}
+
+/** Shows the two lists side by side on a tablet, and as tabs on a phone. */
 export function PhotosAndCracksPage({
   projectContent,
 }: {
   projectContent: ProjectContent;
 }): ReactElement {
   const { project, surveys, media } = projectContent;
+  const isWideLayout = useIsWideLayout();
   const [tab, setTab] = useState<'photos' | 'cracks'>('photos');
   const [selectedTag, setSelectedTag] = useState<string>();
   const tagCounts = countPhotosByTag(surveys);
@@ -37,62 +42,43 @@ export function PhotosAndCracksPage({
 
   return (
     <Screen title="Photos and cracks" subtitle={project.clientName} isScrollable={false}>
-      <View style={styles.controls}>
-        <View style={styles.tabs}>
+      {!isWideLayout && (
+        <View style={styles.header}>
           <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={setTab} />
         </View>
-        {tab === 'photos' && tagCounts.length > 0 && (
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.tags}
-          >
-            <ChoiceChip
-              label={`All · ${sumBy(surveys, countSurveyPhotos)}`}
-              isSelected={activeTag === undefined}
-              onPress={() => setSelectedTag(undefined)}
+      )}
+      <View style={styles.panes}>
+        {(isWideLayout || tab === 'photos') && (
+          <View style={styles.mainPane}>
+            {isWideLayout && <PaneTitle>Photos</PaneTitle>}
+            <TagFilter
+              totalPhotoCount={sumBy(surveys, countSurveyPhotos)}
+              tagCounts={tagCounts}
+              value={activeTag}
+              onChange={setSelectedTag}
             />
-            {tagCounts.map(({ tag, photoCount }) => (
-              <ChoiceChip
-                key={tag}
-                label={`${tag} · ${photoCount}`}
-                isSelected={tag === activeTag}
-                onPress={() => setSelectedTag(tag)}
-              />
-            ))}
-          </ScrollView>
+            <PhotoList key={activeTag} surveys={latestFirst} media={media} tag={activeTag} />
+          </View>
+        )}
+        {(isWideLayout || tab === 'cracks') && (
+          <View style={isWideLayout ? styles.sidePane : styles.mainPane}>
+            {isWideLayout && <PaneTitle>Cracks</PaneTitle>}
+            <CrackList surveys={surveys} />
+          </View>
         )}
       </View>
-      {tab === 'photos' ? (
-        <PhotoList key={activeTag} surveys={latestFirst} media={media} tag={activeTag} />
-      ) : (
-        <SurveyGroupedList
-          surveys={latestFirst}
-          listItems={({ planItems }) => listCracks(planItems)}
-          renderCard={(crack, content) => (
-            <CrackCard crack={crack} content={content} surveys={surveys} />
-          )}
-          emptyState={
-            <EmptyState
-              icon="flash-outline"
-              title="No cracks marked"
-              message="Open a survey’s plan, choose Crack and trace it with your finger."
-            />
-          }
-        />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
-    alignSelf: 'center',
-    paddingBottom: SPACING.sm,
-    gap: SPACING.md,
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  panes: { flex: 1, flexDirection: 'row' },
+  mainPane: { flex: 1 },
+  sidePane: {
+    width: '40%',
+    minWidth: SIZES.sidePanelWidth,
+    borderLeftWidth: 1,
+    borderLeftColor: COLORS.divider,
   },
-  tabs: { paddingHorizontal: SPACING.lg },
-  tags: { paddingHorizontal: SPACING.lg, gap: SPACING.sm },
 });

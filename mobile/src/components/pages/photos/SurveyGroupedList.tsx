@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import { SectionTitle } from '../../common/SectionTitle';
 
 interface SurveyGroupedListProps<Item> {
@@ -45,13 +45,7 @@ export function SurveyGroupedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: SIZES.contentMaxWidth,
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
-  },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   heading: { paddingVertical: SPACING.xs },
   card: { paddingBottom: SPACING.md },
 });

@@ -14,6 +14,8 @@ import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Figure } from '../../common/Figure';
 import { Icon } from '../../common/Icon';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
+import { SurveyMap } from './SurveyMap';
 import { SurveyStatusChip } from './SurveyStatusChip';
 
 const THUMBNAIL_SIZE = { widthPx: 184, heightPx: 196 };
@@ -26,8 +28,10 @@ interface LatestSurveyCardProps {
 
 export function LatestSurveyCard({ title, content, onPress }: LatestSurveyCardProps): ReactElement {
   const units = useUnits();
+  const isWideLayout = useIsWideLayout();
   const summary = summarizeSurvey(content, units);
   const { range } = summary;
+  const hasOutline = content.plan.outline.length > 0;
   return (
     <Card accessibilityLabel={`Open survey, ${title}`} onPress={onPress}>
       <View style={styles.row}>
@@ -37,15 +41,19 @@ export function LatestSurveyCard({ title, content, onPress }: LatestSurveyCardPr
         </View>
         <SurveyStatusChip status={content.survey.status} />
       </View>
-      {content.plan.outline.length === 0 ? (
+      {!hasOutline && (
         <View style={styles.start}>
           <Icon name="vector-polygon" size={40} color={COLORS.brand} />
-          <AppText variant="bodyStrong" color={COLORS.brand}>
+          <AppText variant="bodyStrong" color={COLORS.brand} style={styles.startText}>
             Start with the outline
           </AppText>
-          <AppText variant="secondary">Tap to draw the house</AppText>
+          <AppText variant="secondary" style={styles.startText}>
+            Tap to draw the house
+          </AppText>
         </View>
-      ) : (
+      )}
+      {hasOutline && isWideLayout && <SurveyMap content={content} />}
+      {hasOutline && !isWideLayout && (
         <View style={[styles.row, styles.results]}>
           <SurveyThumbnail content={content} size={THUMBNAIL_SIZE} />
           {range && (
@@ -73,4 +81,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     backgroundColor: COLORS.brandTint,
   },
+  startText: { textAlign: 'center' },
 });

@@ -18,9 +18,11 @@ import { Card } from '../../common/Card';
 import { ListRow } from '../../common/ListRow';
 import { Notice } from '../../common/Notice';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionTitle } from '../../common/SectionTitle';
+import { Section } from '../../common/Section';
 import { useNowMs } from '../../common/useNowMs';
+import { Columns } from '../../layout/Columns';
 import { Screen } from '../../layout/Screen';
+import { useCanFitThreeColumns } from '../../layout/useCanFitThreeColumns';
 import { useFocusedValue } from '../../layout/useFocusedValue';
 import { NewSurveySheet } from '../newSurvey/NewSurveySheet';
 import { ProjectMenu } from './ProjectMenu';
@@ -30,7 +32,9 @@ import { SurveyList } from './SurveyList';
 function describeMarkup(surveys: readonly SurveyContent[]): string {
   const cracks = surveys.flatMap(({ planItems }) => listCracks(planItems));
   const crackCount = new Set(cracks.map((crack) => crack.originalCrackId ?? crack.id)).size;
-  return `${formatCount(sumBy(surveys, countSurveyPhotos), 'photo')} · ${formatCount(crackCount, 'crack')}`;
+  const photoCount = sumBy(surveys, countSurveyPhotos);
+  if (photoCount + crackCount === 0) return 'None yet';
+  return `${formatCount(photoCount, 'photo')} · ${formatCount(crackCount, 'crack')}`;
 }
 
 interface ProjectDetailPageProps {
@@ -50,6 +54,8 @@ export function ProjectDetailPage({
   const routeParams = { projectId: project.id };
   const syncState = useProjectSyncState(project.id);
   const nowMs = useNowMs();
+  // The list of projects takes the first column.
+  const hasColumns = useCanFitThreeColumns();
   const [isNewSurveyOpen, setIsNewSurveyOpen] = useState(false);
   const latestReport = content.reports.at(-1);
   const openReport = (): void => navigation.navigate('Report', routeParams);
@@ -59,6 +65,7 @@ export function ProjectDetailPage({
       title={project.clientName}
       subtitle={project.address || undefined}
       hasBackButton={hasBackButton}
+      isFullWidth={hasColumns}
       headerActions={<ProjectMenu project={project} onDeleted={onDeleted} />}
       footer={
         <>
@@ -88,29 +95,32 @@ export function ProjectDetailPage({
           action={{ label: 'Share', onPress: openReport }}
         />
       )}
-      <SurveyList surveys={surveys} />
-      <RowGroup title="Property">
-        <ListRow
-          icon="weather-pouring"
-          title="Site conditions"
-          subtitle={summarizeSiteConditions(content)}
-          onPress={() => navigation.navigate('SiteConditions', routeParams)}
-        />
-        <ListRow
-          icon="image-multiple-outline"
-          title="Photos and cracks"
-          subtitle={describeMarkup(surveys)}
-          onPress={() => navigation.navigate('PhotosAndCracks', routeParams)}
-        />
-      </RowGroup>
-      {project.notes !== '' && (
+      <Columns isSideBySide={hasColumns}>
+        <SurveyList surveys={surveys} />
         <>
-          <SectionTitle>Notes</SectionTitle>
-          <Card>
-            <AppText selectable>{project.notes}</AppText>
-          </Card>
+          <RowGroup title="Property">
+            <ListRow
+              icon="weather-pouring"
+              title="Site conditions"
+              subtitle={summarizeSiteConditions(content)}
+              onPress={() => navigation.navigate('SiteConditions', routeParams)}
+            />
+            <ListRow
+              icon="image-multiple-outline"
+              title="Photos and cracks"
+              subtitle={describeMarkup(surveys)}
+              onPress={() => navigation.navigate('PhotosAndCracks', routeParams)}
+            />
+          </RowGroup>
+          {project.notes !== '' && (
+            <Section title="Notes">
+              <Card>
+                <AppText selectable>{project.notes}</AppText>
+              </Card>
+            </Section>
+          )}
         </>
-      )}
+      </Columns>
       {isNewSurveyOpen && (
         <NewSurveySheet projectContent={content} onClose={() => setIsNewSurveyOpen(false)} />
       )}

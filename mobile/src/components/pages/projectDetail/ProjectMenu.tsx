@@ -70,7 +70,12 @@ export function ProjectMenu({
         onPress={() => setOpenSheet('actions')}
       />
       {openSheet === 'actions' && (
-        <ActionSheet title={project.clientName} actions={actions} onClose={closeSheet} />
+        <ActionSheet
+          title={project.clientName}
+          subtitle={project.address || undefined}
+          actions={actions}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet

@@ -9,6 +9,7 @@ import { useFocusedValue } from '../../layout/useFocusedValue';
 import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { ProjectDetailPage } from '../projectDetail/ProjectDetailPage';
 import { ProjectsPane } from './ProjectsPane';
+import { useKeepProjectOpen } from './useKeepProjectOpen';
 
 /** The list of projects and, on a wide screen, the selected project beside it. */
 export function ProjectsPage({
@@ -18,6 +19,7 @@ export function ProjectsPage({
 }): ReactElement {
   const summaries = useFocusedValue(useProjectSummaries());
   const isWideLayout = useIsWideLayout();
+  useKeepProjectOpen(selectedProjectId);
   if (!isWideLayout || summaries.length === 0) return <ProjectsPane summaries={summaries} />;
 
   const project = summaries.find((summary) => summary.project.id === selectedProjectId)?.project;

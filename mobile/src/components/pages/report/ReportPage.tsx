@@ -15,14 +15,17 @@ import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
 import { ProgressBar } from '../../common/ProgressBar';
 import { RowGroup } from '../../common/RowGroup';
+import { Columns } from '../../layout/Columns';
 import { DiscardGuard } from '../../layout/DiscardGuard';
 import { Screen } from '../../layout/Screen';
 import { ScrollContent } from '../../layout/ScrollContent';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { DraftSurveysNotice } from './DraftSurveysNotice';
 import { MessageRow } from './MessageRow';
 import { MissingImagesSheet } from './MissingImagesSheet';
 import { ReadyReportCard } from './ReadyReportCard';
 import { ReportRow } from './ReportRow';
+import { ReportSurveyCard } from './ReportSurveyCard';
 import { SectionRows } from './SectionRows';
 import { ShareLinkSheet } from './ShareLinkSheet';
 import { StatusPanel } from './StatusPanel';
@@ -31,6 +34,7 @@ import { useReportActions } from './useReportActions';
 import { useReportGenerator } from './useReportGenerator';
 
 export function ReportPage({ content }: { content: ProjectContent }): ReactElement {
+  const isWideLayout = useIsWideLayout();
   // The report that `choices` produced. A change of choices clears it.
   const [generatedReport, setGeneratedReport] = useState(() => findReportToShare(content));
   const [choices, setChoices] = useState(() =>
@@ -120,34 +124,41 @@ export function ReportPage({ content }: { content: ProjectContent }): ReactEleme
       isScrollable={false}
       footer={renderActions()}
     >
-      <ScrollContent>
-        {state.status === 'idle' && !readyReport && problem === null && (
-          <DraftSurveysNotice content={content} choices={choices} />
-        )}
-        <RowGroup>
-          <SurveysRow content={content} choices={choices} onChange={changeChoices} />
-          <MessageRow
-            message={choices.message}
-            onChange={(message) => changeChoices({ ...choices, message })}
-          />
-        </RowGroup>
-        <SectionRows content={content} choices={choices} onChange={changeChoices} />
-        {content.reports.length > 0 && (
-          <RowGroup title="Generated reports">
-            {[...content.reports].reverse().map((report) => (
-              <ReportRow
-                key={report.id}
-                report={report}
-                content={content}
-                onView={() => viewReport(report)}
-                onExport={() => exportReport(report)}
-                onShare={() => setSharedReport(report)}
-                onRevoke={() => void revokeLink(report)}
-                onRegenerate={() => regenerateReport(report)}
+      <ScrollContent isFullWidth={isWideLayout}>
+        <Columns isSideBySide={isWideLayout}>
+          <>
+            {state.status === 'idle' && !readyReport && problem === null && (
+              <DraftSurveysNotice content={content} choices={choices} />
+            )}
+            <RowGroup>
+              <SurveysRow content={content} choices={choices} onChange={changeChoices} />
+              <MessageRow
+                message={choices.message}
+                onChange={(message) => changeChoices({ ...choices, message })}
               />
-            ))}
-          </RowGroup>
-        )}
+            </RowGroup>
+            <SectionRows content={content} choices={choices} onChange={changeChoices} />
+          </>
+          <>
+            {isWideLayout && <ReportSurveyCard content={content} choices={choices} />}
+            {content.reports.length > 0 && (
+              <RowGroup title="Generated reports">
+                {[...content.reports].reverse().map((report) => (
+                  <ReportRow
+                    key={report.id}
+                    report={report}
+                    content={content}
+                    onView={() => viewReport(report)}
+                    onExport={() => exportReport(report)}
+                    onShare={() => setSharedReport(report)}
+                    onRevoke={() => void revokeLink(report)}
+                    onRegenerate={() => regenerateReport(report)}
+                  />
+                ))}
+              </RowGroup>
+            )}
+          </>
+        </Columns>
       </ScrollContent>
       <StatusPanel>{renderStatus()}</StatusPanel>
       <DiscardGuard hasChanges={!generatedReport && choices.message.trim() !== ''} />

@@ -10,7 +10,9 @@ import { ListRow } from '../../common/ListRow';
 import { OptionSheet } from '../../common/OptionSheet';
 import { RowGroup } from '../../common/RowGroup';
 import { Sheet } from '../../common/Sheet';
+import { Columns } from '../../layout/Columns';
 import { Screen } from '../../layout/Screen';
+import { useIsWideLayout } from '../../layout/useIsWideLayout';
 import { useSyncSummary } from '../projects/useSyncSummary';
 import { SignOutSheet } from '../sync/SignOutSheet';
 import { CompanyRows } from './CompanyRows';
@@ -27,61 +29,68 @@ export function SettingsPage(): ReactElement {
   const units = useUnits();
   const setUnits = useSetUnits();
   const syncSummary = useSyncSummary();
+  const isWideLayout = useIsWideLayout();
   const [openSheet, setOpenSheet] = useState<'units' | 'disclaimer' | 'signOut'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
-    <Screen title="Settings" hasBackButton={false}>
-      <RowGroup>
-        <ListRow
-          icon="account-outline"
-          title={member.name}
-          subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
-        />
-      </RowGroup>
-      <RowGroup title="This device">
-        <ListRow
-          icon="ruler"
-          title="Units"
-          value={capitalize(units)}
-          onPress={() => setOpenSheet('units')}
-        />
-        <ListRow
-          icon="cloud-sync-outline"
-          title="Sync"
-          subtitle={syncSummary}
-          onPress={() => navigation.navigate('Sync')}
-        />
-        <ListRow
-          icon="delete-restore"
-          title="Recently deleted"
-          onPress={() => navigation.navigate('RecentlyDeleted')}
-        />
-      </RowGroup>
-      <CompanyRows />
-      <RowGroup title="About">
-        <ListRow
-          icon="shield-alert-outline"
-          title="Disclaimer"
-          subtitle="Verify on site. No engineering advice."
-          onPress={() => setOpenSheet('disclaimer')}
-        />
-        <ListRow
-          icon="information-outline"
-          title="Version"
-          subtitle={deviceInfo.description}
-          value={deviceInfo.appVersion}
-        />
-      </RowGroup>
-      <RowGroup>
-        <ListRow
-          icon="logout"
-          tone="danger"
-          title="Sign out"
-          trailing={null}
-          onPress={() => setOpenSheet('signOut')}
-        />
-      </RowGroup>
+    <Screen title="Settings" hasBackButton={false} isFullWidth={isWideLayout}>
+      <Columns isSideBySide={isWideLayout}>
+        <>
+          <RowGroup title="Account">
+            <ListRow
+              icon="account-outline"
+              title={member.name}
+              subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
+            />
+          </RowGroup>
+          <RowGroup title="This device">
+            <ListRow
+              icon="ruler"
+              title="Units"
+              value={capitalize(units)}
+              onPress={() => setOpenSheet('units')}
+            />
+            <ListRow
+              icon="cloud-sync-outline"
+              title="Sync"
+              subtitle={syncSummary}
+              onPress={() => navigation.navigate('Sync')}
+            />
+            <ListRow
+              icon="delete-restore"
+              title="Recently deleted"
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+          </RowGroup>
+        </>
+        <>
+          <CompanyRows />
+          <RowGroup title="About">
+            <ListRow
+              icon="shield-alert-outline"
+              title="Disclaimer"
+              subtitle="Verify on site. No engineering advice."
+              onPress={() => setOpenSheet('disclaimer')}
+            />
+            <ListRow
+              icon="information-outline"
+              title="Version"
+              subtitle={deviceInfo.description}
+              value={deviceInfo.appVersion}
+            />
+          </RowGroup>
+          <RowGroup>
+            <ListRow
+              icon="logout"
+              tone="danger"
+              title="Sign out"
+              trailing={null}
+              onPress={() => setOpenSheet('signOut')}
+            />
+          </RowGroup>
+        </>
+      </Columns>
       {openSheet === 'units' && (
         <OptionSheet
           title="Units"

@@ -76,10 +76,10 @@ export function SiteCard({
   const detail = figure.isAvailable ? valueDetail : unavailableReason;
 
   return (
-    <Card>
+    <Card style={styles.fill}>
       <View style={styles.header}>
         <IconTile icon={SOURCE_ICONS[source]} tone={figure.isAvailable ? 'brand' : 'neutral'} />
-        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+        <AppText role="heading" variant="bodyStrong" style={styles.fill}>
           {figure.title}
         </AppText>
         {conditions && isStale && (
@@ -88,7 +88,7 @@ export function SiteCard({
           </View>
         )}
       </View>
-      <View>
+      <View style={styles.fill}>
         <AppText variant="figure" color={figure.isAvailable ? COLORS.text : COLORS.secondaryText}>
           {figure.value}
         </AppText>
@@ -104,6 +104,6 @@ export function SiteCard({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  title: { flexGrow: 1 },
+  fill: { flexGrow: 1 },
   footnote: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: COLORS.divider },
 });

@@ -21,6 +21,7 @@ import { Notice } from '../../common/Notice';
 import { OptionSheet } from '../../common/OptionSheet';
 import { RowGroup } from '../../common/RowGroup';
 import { Screen } from '../../layout/Screen';
+import { useCanFitThreeColumns } from '../../layout/useCanFitThreeColumns';
 import { SiteCards } from './SiteCards';
 
 const LATEST_OPTION = { value: '', label: 'Latest conditions' };
@@ -38,6 +39,7 @@ export function SiteConditionsView({ content, site }: SiteConditionsViewProps): 
     project.id,
     site,
   );
+  const hasColumns = useCanFitThreeColumns();
   const [surveyId, setSurveyId] = useState(LATEST_OPTION.value);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -64,6 +66,7 @@ export function SiteConditionsView({ content, site }: SiteConditionsViewProps): 
     <Screen
       title="Site conditions"
       subtitle={project.clientName}
+      isFullWidth={hasColumns}
       footer={
         <Button
           label="Refresh"
@@ -97,7 +100,11 @@ export function SiteConditionsView({ content, site }: SiteConditionsViewProps): 
       {isRefreshing && !shownRecord ? (
         <LoadingState message="Looking up soil and weather" />
       ) : (
-        <SiteCards records={records} isStale={!surveyOption && warning !== undefined} />
+        <SiteCards
+          isSideBySide={hasColumns}
+          records={records}
+          isStale={!surveyOption && warning !== undefined}
+        />
       )}
       <AppText variant="caption">
         These figures describe the area, not the lot. {SITE_DATA_CREDITS.join(' ')}

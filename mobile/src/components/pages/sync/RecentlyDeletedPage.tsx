@@ -6,7 +6,7 @@ import { selectDeletedSurveys } from '../../../services/store/deletedSurveySelec
 import { selectDeletedProjects } from '../../../services/store/localWorkSelectors';
 import { EmptyState } from '../../common/EmptyState';
 import { Notice } from '../../common/Notice';
-import { SectionTitle } from '../../common/SectionTitle';
+import { Section } from '../../common/Section';
 import { useNowMs } from '../../common/useNowMs';
 import { Screen } from '../../layout/Screen';
 import { DeletedProjectCard } from './DeletedProjectCard';
@@ -29,14 +29,20 @@ export function RecentlyDeletedPage(): ReactElement {
       ) : (
         <Notice message={RETENTION_MESSAGE} />
       )}
-      {deletedProjects.length > 0 && <SectionTitle>Projects</SectionTitle>}
-      {deletedProjects.map((deletedProject) => (
-        <DeletedProjectCard key={deletedProject.project.id} deletedProject={deletedProject} />
-      ))}
-      {deletedSurveys.length > 0 && <SectionTitle>Surveys</SectionTitle>}
-      {deletedSurveys.map((deletedSurvey) => (
-        <DeletedSurveyCard key={deletedSurvey.survey.id} {...deletedSurvey} />
-      ))}
+      {deletedProjects.length > 0 && (
+        <Section title="Projects">
+          {deletedProjects.map((deletedProject) => (
+            <DeletedProjectCard key={deletedProject.project.id} deletedProject={deletedProject} />
+          ))}
+        </Section>
+      )}
+      {deletedSurveys.length > 0 && (
+        <Section title="Surveys">
+          {deletedSurveys.map((deletedSurvey) => (
+            <DeletedSurveyCard key={deletedSurvey.survey.id} {...deletedSurvey} />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 }
