@@ -53,5 +53,7 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }) {
 export default {
   testTimeout: 120_000,
   maxWorkers: 2,
+  // On a busy machine a worker needs more than the default 500 ms, which Jest reports as a leak.
+  workerGracefulExitTimeout: 2000,
   projects: [iosPreset, androidPreset].map(createProject),
 };
