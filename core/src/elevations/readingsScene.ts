@@ -93,6 +93,11 @@ function buildChipScene({ elevation: { isExcluded }, center, style, bounds }: Re
   ];
 }
 
+/** Has no stroke, which would make a reading near 0 look like an unmeasured node. */
+function createUnlabeledDot({ center, style }: ReadingChip): CirclePrimitive {
+  return { type: 'circle', cx: center.x, cy: center.y, r: 3, fill: style.fill };
+}
+
 function buildUnmeasuredNodeScene(node: SurveyNode, center: Point, grid: ElevationGrid): Scene {
   if (grid.foreignNodeIds.has(node.nodeId)) return buildWarningBadge(center, '?');
   if (!node.isProposed) return [createDot(center, 1, PALETTE.mutedLine)];
@@ -153,9 +158,7 @@ export function buildReadingsScene(
     ...grid.route
       .filter((node) => !grid.elevationsByNodeId.has(node.nodeId) && isVisible(node))
       .flatMap((node) => buildUnmeasuredNodeScene(node, convertToScreen(node, viewport), grid)),
-    ...chips
-      .filter((chip) => !labeledChips.has(chip))
-      .map(({ center, style }) => createDot(center, 3, style.fill)),
+    ...chips.filter((chip) => !labeledChips.has(chip)).map(createUnlabeledDot),
     ...[...labeledChips].flatMap(buildChipScene),
     ...chips
       .filter(({ elevation }) => grid.outlierNodeIds.has(elevation.nodeId))

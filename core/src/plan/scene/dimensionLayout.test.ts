@@ -2,16 +2,16 @@ import { expect, it } from 'vitest';
 
 import type { Bounds } from '../../geometry/bounds';
 import { createBoxShape, createSegmentShape } from '../../scene/obstacles';
-import { layOutDimensions } from './dimensionLayout';
+import { type DimensionSide, layOutDimensions } from './dimensionLayout';
 import type { PlanObstacles } from './planObstacles';
 
 /** Runs from 0 to 200 px along the x axis. Its outside is above it. */
 const WALL = { start: { x: 0, y: 0 }, end: { x: 10, y: 0 } };
 const VIEWPORT = { widthPx: 400, heightPx: 400, pxPerM: 20, originXPx: 0, originYPx: 0 };
 
-function findLabelCenter(obstacles: Partial<PlanObstacles>) {
+function findLabelCenter(obstacles: Partial<PlanObstacles>, side?: DimensionSide) {
   const allObstacles = { outline: [], lines: [], markers: [], ...obstacles };
-  return layOutDimensions([WALL], VIEWPORT, 'metric', allObstacles).at(0)?.labelCenter;
+  return layOutDimensions([WALL], VIEWPORT, 'metric', allObstacles, side).at(0)?.labelCenter;
 }
 
 function findLabelCenterBeside(markerBounds: Bounds) {
@@ -30,6 +30,10 @@ it('moves a label along its line, away from a marker', () => {
 it('moves a label inside when markers cover the outside', () => {
   const center = findLabelCenterBeside({ minX: 0, minY: -31, maxX: 200, maxY: -9 });
   expect(center?.y).toBeGreaterThan(0);
+});
+
+it('puts a label inside when that side is preferred', () => {
+  expect(findLabelCenter({}, 'inside')?.y).toBeGreaterThan(0);
 });
 
 it('moves a label past the end of its line when markers cover both sides', () => {

@@ -31,13 +31,15 @@ export const DIMENSION_LABEL_HEIGHT_PX = 15;
 const LABEL_PADDING_PX = 3;
 const MIN_WALL_LENGTH_PX = 20;
 /** Distances of the line from its wall, best first. A negative one is inside the outline. */
-const LINE_OFFSETS_PX = [20, 11, 29, -13];
+const LINE_OFFSETS_PX = { outside: [20, 11, 29, -13], inside: [-13, 20, 11, 29] };
 /** Positions along the line, best first. */
 const LABEL_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 /** Positions around the ends of a crowded line. They need a line that is longer than the label. */
 const END_LABEL_FRACTIONS = [0, 1, -0.15, 1.15];
 /** In an inside corner the line ends on the next wall, which does not count as crossing it. */
 const STRIP_MARGIN_PX = 4;
+
+export type DimensionSide = keyof typeof LINE_OFFSETS_PX;
 
 /** A wall's dimension line and label, in screen pixels. */
 export interface Dimension<Measured extends Segment = Segment> {
@@ -100,10 +102,13 @@ export function layOutDimensions<Measured extends Segment>(
   viewport: Viewport,
   units: UnitSystem,
   { outline, lines, markers }: PlanObstacles,
+  preferredSide: DimensionSide = 'outside',
 ): Dimension<Measured>[] {
   const corners = walls.flatMap(({ start, end }) => [start, end]);
   const isOutsideOnLeft = walls.length < 2 || isPolygonClockwise(corners);
-  const leftOffsetsPx = LINE_OFFSETS_PX.map((offsetPx) => (isOutsideOnLeft ? offsetPx : -offsetPx));
+  const leftOffsetsPx = LINE_OFFSETS_PX[preferredSide].map((offsetPx) =>
+    isOutsideOnLeft ? offsetPx : -offsetPx,
+  );
   const stripObstacles = createObstacleIndex(outline);
   const labelObstacles = createObstacleIndex([...outline, ...lines, ...markers]);
 

@@ -8,7 +8,7 @@ import type { PlanDrawing } from '../drawing';
 import { completeDraft } from '../editor/draft';
 import { findSelectedElement } from '../editor/selection';
 import type { PlanEditorState } from '../editor/types';
-import { layOutDimensions, listPlanDimensions } from './dimensionLayout';
+import { type DimensionSide, layOutDimensions, listPlanDimensions } from './dimensionLayout';
 import { drawDimensions } from './dimensionsScene';
 import { buildDoorsScene } from './doorsScene';
 import { getLabelGroupId } from './labelLayout';
@@ -46,11 +46,15 @@ function listDimensionLabelShapes(input: PlanSceneInput): Shape[] {
   return shapes;
 }
 
-function buildLengthsScene(walls: readonly Segment[], input: PlanSceneInput): Scene {
+function buildLengthsScene(
+  walls: readonly Segment[],
+  input: PlanSceneInput,
+  side: DimensionSide,
+): Scene {
   if (!input.drawing.plan.isScaled || walls.length === 0) return [];
   // These lengths follow the pointer above the plan. Avoiding its walls would make them jump.
   const obstacles = { outline: [], lines: [], markers: listDimensionLabelShapes(input) };
-  return drawDimensions(layOutDimensions(walls, input.viewport, input.units, obstacles));
+  return drawDimensions(layOutDimensions(walls, input.viewport, input.units, obstacles, side));
 }
 
 function buildDraftScene({ draftPoints, preview }: PlanEditorState, input: PlanSceneInput): Scene {
@@ -73,7 +77,7 @@ function buildDraftScene({ draftPoints, preview }: PlanEditorState, input: PlanS
       stroke: PALETTE.selection,
       strokeWidth: OUTLINE_WIDTH_PX,
     },
-    ...buildLengthsScene(listPolylineSegments(points), input),
+    ...buildLengthsScene(listPolylineSegments(points), input, 'outside'),
     ...points.map((point, index) =>
       buildHandle(
         point,
@@ -108,7 +112,8 @@ function buildPreviewScene(previewDrawing: PlanDrawing, input: PlanSceneInput): 
     ];
   }
   const room = previewDrawing.planItems.find(({ kind }) => kind === 'room');
-  return [...scene, ...buildLengthsScene(listPolygonEdges(room?.points ?? []), input)];
+  // Outside the room, its dimensions would share a line with those of the outline.
+  return [...scene, ...buildLengthsScene(listPolygonEdges(room?.points ?? []), input, 'inside')];
 }
 
 /** Draws what changes with the pointer: dragged records, the draft, the selection and the snap. */

@@ -25,7 +25,7 @@ const TAP_RADIUS_PX = 36;
 /** A long press this near to a node is a slow tap on it. */
 const LONG_PRESS_RADIUS_PX = 10;
 // On a denser grid, values packed edge to edge would hide the walls.
-const OVERVIEW_MAX_PITCH_PX = 20;
+const OVERVIEW_MAX_PITCH_PX = 24;
 const OVERVIEW_LABEL_MARGIN_PX = 12;
 
 interface ElevationsCanvasProps {
