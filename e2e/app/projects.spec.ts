@@ -3,11 +3,13 @@ import {
   fillField,
   getButton,
   getVisibleText,
+  openLatestSurvey,
   openProject,
   selectTab,
   tapButton,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { deleteProjectRemotely } from '../support/sync';
 
 test('acceptance 1: a member with no projects sees the empty state', async ({ page, openApp }) => {
   await openApp({ account: 'emptyCompany' });
@@ -85,4 +87,19 @@ test('lists equipment with its serial number in the Library', async ({ page, ope
   await selectTab(page, 'Library');
   await selectTab(page, 'Equipment');
   await expect(getVisibleText(page, 'Serial DA-20418')).toBeVisible();
+});
+
+test('leads from a project that the office deleted to the list', async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openApp();
+  await openProject(page);
+  await openLatestSurvey(page);
+  await deleteProjectRemotely(page, server.url);
+
+  await tapButton(page, 'Back to projects');
+
+  await expect(page.getByRole('searchbox')).toBeVisible();
 });

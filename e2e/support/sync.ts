@@ -21,6 +21,13 @@ export async function editProjectRemotely(
   await office.push([{ ...stored.record, ...fields, updatedAt: Date.now() }], stored.version);
 }
 
+/** Deletes the sample house through the API, and reconnects `page` so that it syncs. */
+export async function deleteProjectRemotely(page: Page, apiUrl: string): Promise<void> {
+  await page.context().setOffline(true);
+  await editProjectRemotely(apiUrl, 'Sample Residence', { deleted: true });
+  await page.context().setOffline(false);
+}
+
 /** Changes a reading of the sample house's latest survey through the API, as the office member. */
 export async function editReadingRemotely(apiUrl: string): Promise<void> {
   const office = await signIn(apiUrl, ACCOUNTS.office);

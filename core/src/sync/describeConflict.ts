@@ -70,6 +70,7 @@ export function formatRecordName(
     case 'survey':
       return record.deleted ? 'Deleted survey' : 'Survey details';
     case 'planItem':
+      if (record.kind === 'room' && record.label !== '') return `Room “${record.label}”`;
       return `${PLAN_ITEM_NAMES[record.kind]} ${record.label}`.trim();
     case 'correction':
       return `Correction “${record.name}”`;

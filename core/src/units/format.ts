@@ -5,7 +5,7 @@ export const MINUS_SIGN = '−';
 
 const NO_BREAK_SPACE = '\u00A0';
 const FEET_AND_INCHES_PATTERN = /\d' \d+( \d\/\d)?"/g;
-const VALUE_WITH_UNIT_PATTERN = /\d( \d+\/\d+)? (in|ft|sq ft|mm|m)\b/g;
+const VALUE_WITH_UNIT_PATTERN = /\d( \d+\/\d+)? (in|ft|sq ft|mm|m|KB|MB)\b/g;
 const QUARTER_INCHES_PER_FOOT = 48;
 const QUARTER_FRACTIONS = ['', ' 1/4', ' 1/2', ' 3/4'];
 // Rounds a binary approximation of a half step, such as 0.15 in, away from zero.

@@ -6,6 +6,7 @@ import { buildPdf } from '@levelmark/dev/testing/buildPdf';
 import {
   createProject,
   fillField,
+  getButton,
   getVisibleText,
   openLatestSurvey,
   openProject,
@@ -16,7 +17,7 @@ import {
 import { test } from '../../support/fixtures';
 import { startFollowUp, typeEntry } from '../../support/readings';
 import { openReportBuilder } from '../../support/report';
-import { editProjectRemotely, openSetting } from '../../support/sync';
+import { deleteProjectRemotely, openSetting } from '../../support/sync';
 import { chooseFile, openUnderlayImport } from '../../support/underlay';
 
 const DOWNLOADED_PROJECT_COUNT = 100;
@@ -121,7 +122,6 @@ test.describe('storage failures', () => {
 
 test('captures a project that is deleted while it is open', async ({
   page,
-  context,
   server,
   openApp,
   saveScreenshot,
@@ -129,9 +129,7 @@ test('captures a project that is deleted while it is open', async ({
   await openApp();
   await openProject(page);
   await openLatestSurvey(page);
-  await context.setOffline(true);
-  await editProjectRemotely(server.url, 'Sample Residence', { deleted: true });
-  await context.setOffline(false);
+  await deleteProjectRemotely(page, server.url);
   await getVisibleText(page, 'This project was deleted').waitFor();
   await saveScreenshot('state-project-deleted');
 });
@@ -161,6 +159,8 @@ test('captures a survey that is deleted while it is open', async ({
   await context.setOffline(false);
   await getVisibleText(page, 'This survey was deleted').waitFor();
   await saveScreenshot('state-survey-deleted');
+  await tapButton(page, 'Back to the project');
+  await getButton(page, 'Project actions').waitFor();
 });
 
 test('captures a failed report', async ({ page, openApp, saveScreenshot }) => {

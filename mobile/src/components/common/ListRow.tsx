@@ -29,13 +29,15 @@ export function ListRow({
     <RowContent
       {...contentProps}
       subtitle={isStacked ? compact([value, subtitle]).join('\n') : subtitle}
+      footer={isStacked && trailing}
     >
       {value !== undefined && !isStacked && (
         <AppText variant="secondary" style={styles.value}>
           {value}
         </AppText>
       )}
-      {hasChevron ? <Icon name="chevron-right" color={COLORS.secondaryText} /> : trailing}
+      {!isStacked && trailing}
+      {hasChevron && <Icon name="chevron-right" color={COLORS.secondaryText} />}
     </RowContent>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;

@@ -15,21 +15,23 @@ export interface RowContentProps {
   leading?: ReactNode;
 }
 
-/** The layout that every kind of row shares. `children` follow the text. */
+/** The layout that every kind of row shares. `children` follow the text, and `footer` is below it. */
 export function RowContent({
   title,
   subtitle,
   icon,
   tone,
   leading,
+  footer,
   children,
-}: RowContentProps & { children: ReactNode }): ReactElement {
+}: RowContentProps & { footer?: ReactNode; children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <AppText>{title}</AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       {children}
     </View>
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
     borderBottomColor: COLORS.divider,
   },
   text: { flex: 1 },
+  footer: { marginTop: SPACING.xs, alignItems: 'flex-start' },
 });

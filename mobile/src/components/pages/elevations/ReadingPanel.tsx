@@ -135,7 +135,7 @@ export function ReadingPanel({ node, selection, settings }: ReadingPanelProps): 
           subtitle={
             reading
               ? `For the reading at ${formatNodeName(node)}.`
-              : 'Applies to every new reading until you change it.'
+              : 'Used for new readings until you change it.'
           }
           method={instrument.method}
           selectedId={correction?.id}

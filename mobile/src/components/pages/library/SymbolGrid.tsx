@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING } from '../../../constants/theme';
+import { COLORS, MAX_CONTROL_FONT_SCALE, SPACING } from '../../../constants/theme';
 import { useCompanyData } from '../../../services/hooks';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
@@ -27,7 +27,12 @@ export function SymbolGrid(): ReactElement {
       {symbols.map(({ id, name, svgPath }) => (
         <View key={id} accessible style={[styles.cell, { width: cellWidth }]}>
           <SymbolGlyph svgPath={svgPath} size={GLYPH_SIZE} />
-          <AppText variant="caption" color={COLORS.text} style={styles.name}>
+          <AppText
+            variant="caption"
+            color={COLORS.text}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.name}
+          >
             {name}
           </AppText>
         </View>

@@ -26,7 +26,7 @@ import { useCanFitThreeColumns } from '../../layout/useCanFitThreeColumns';
 import { useFocusedValue } from '../../layout/useFocusedValue';
 import { NewSurveySheet } from '../newSurvey/NewSurveySheet';
 import { ProjectMenu } from './ProjectMenu';
-import { SurveyList } from './SurveyList';
+import { EarlierSurveysSection, LatestSurveySection } from './SurveySections';
 
 /** A crack that follow-up surveys measure again counts once. */
 function describeMarkup(surveys: readonly SurveyContent[]): string {
@@ -96,8 +96,9 @@ export function ProjectDetailPage({
         />
       )}
       <Columns isSideBySide={hasColumns}>
-        <SurveyList surveys={surveys} />
+        <LatestSurveySection surveys={surveys} />
         <>
+          <EarlierSurveysSection surveys={surveys} />
           <RowGroup title="Property">
             <ListRow
               icon="weather-pouring"

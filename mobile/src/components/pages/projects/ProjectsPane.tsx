@@ -33,11 +33,11 @@ export function ProjectsPane({ summaries, selectedProjectId }: ProjectsPaneProps
     );
   }
   if (isFirstSync && isSyncing) {
+    const progress =
+      receivedRecordCount > 0 ? `\n${formatCount(receivedRecordCount, 'item')} so far` : '';
     return (
       <Screen {...headerProps}>
-        <LoadingState
-          message={`Downloading your company’s projects\n${formatCount(receivedRecordCount, 'item')} so far`}
-        />
+        <LoadingState message={`Downloading your company’s projects${progress}`} />
       </Screen>
     );
   }

@@ -1,14 +1,18 @@
 import { formatElevationValue, getElevationUnit, type StationRow } from '@levelmark/core';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SIZES, SPACING } from '../../../constants/theme';
+import { COLORS, MAX_INLINE_FONT_SCALE, SIZES, SPACING } from '../../../constants/theme';
 import { useUnits } from '../../../services/hooks';
 import { AppText } from '../../common/AppText';
 
 interface StationTableProps {
   rows: readonly StationRow[];
   hasEarlierProfile: boolean;
+}
+
+function Cell(props: ComponentProps<typeof AppText>): ReactElement {
+  return <AppText maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE} {...props} />;
 }
 
 export function StationTable({ rows, hasEarlierProfile }: StationTableProps): ReactElement {
@@ -26,16 +30,16 @@ export function StationTable({ rows, hasEarlierProfile }: StationTableProps): Re
   return (
     <View>
       <View style={styles.row}>
-        <AppText variant="caption" style={styles.station}>
+        <Cell variant="caption" style={styles.station}>
           Station
-        </AppText>
+        </Cell>
         {(hasEarlierProfile
           ? ['Earlier', 'Now', 'Change']
           : [`Reading (${getElevationUnit(units)})`]
         ).map((heading) => (
-          <AppText key={heading} variant="caption" style={styles.value}>
+          <Cell key={heading} variant="caption" style={styles.value}>
             {heading}
-          </AppText>
+          </Cell>
         ))}
       </View>
       {rows.map((row) => (
@@ -46,21 +50,21 @@ export function StationTable({ rows, hasEarlierProfile }: StationTableProps): Re
           aria-label={describeRow(row)}
           style={[styles.row, styles.divided]}
         >
-          <AppText variant="secondary" color={COLORS.text} style={styles.station}>
+          <Cell variant="secondary" color={COLORS.text} style={styles.station}>
             {row.label}
-          </AppText>
+          </Cell>
           {hasEarlierProfile && (
-            <AppText variant="secondary" color={COLORS.text} style={styles.value}>
+            <Cell variant="secondary" color={COLORS.text} style={styles.value}>
               {formatValue(row.earlierMm)}
-            </AppText>
+            </Cell>
           )}
-          <AppText variant="label" style={styles.value}>
+          <Cell variant="label" style={styles.value}>
             {formatValue(row.valueMm)}
-          </AppText>
+          </Cell>
           {hasEarlierProfile && (
-            <AppText variant="secondary" color={COLORS.text} style={styles.value}>
+            <Cell variant="secondary" color={COLORS.text} style={styles.value}>
               {formatValue(row.changeMm)}
-            </AppText>
+            </Cell>
           )}
         </View>
       ))}

@@ -52,5 +52,5 @@ export function WallList({ onSelect }: { onSelect: (wall: Wall) => void }): Reac
 const styles = StyleSheet.create({
   list: { marginTop: SPACING.xs },
   buttons: { paddingTop: SPACING.sm, gap: SPACING.sm },
-  button: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
+  button: { minHeight: SIZES.touchTarget },
 });
