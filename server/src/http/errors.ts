@@ -19,7 +19,9 @@ function convertToApiError(error: FastifyError): ApiError {
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message } = convertToApiError(error);
-  if (code === 'internal_error') request.log.error({ err: error }, 'Request failed');
+  const isDisconnection = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && reply.raw.destroyed;
+  if (code === 'internal_error' && !isDisconnection)
+    request.log.error({ err: error }, 'Request failed');
   void reply
     .status(statusCode)
     .removeHeader('content-disposition')
