@@ -12,6 +12,11 @@ test('names a reading by its grid label', () => {
   expect(describeConflict(reading, reading, context).title).toMatch(/^Reading [A-Z]\d+$/);
 });
 
+test('quotes the name of a room', () => {
+  const room = later.planItems.find(({ label }) => label === 'Kitchen');
+  expect(describeConflict(room, room, context).title).toBe('Room “Kitchen”');
+});
+
 test('lists only the differing field, in the display units', () => {
   const { differences } = describeConflict(
     { ...reading, valueMm: 25.4 },
