@@ -15,6 +15,8 @@ import { getScreenPoint, type PointerHandlers, usePointerGestures } from './useP
 import { zoomViewport } from './viewportChanges';
 
 const BUTTON_ZOOM_FACTOR = 1.5;
+const BUTTON_COLUMN_MIN_WIDTH_PX = 480;
+const BUTTON_ROW_HEIGHT_PX = 56;
 const WHEEL_PX_PER_DOUBLING = 300;
 
 interface PlanCanvasProps extends PointerHandlers {
@@ -37,9 +39,12 @@ export function PlanCanvas({
   const [fittedBounds, setFittedBounds] = useState(bounds);
   const [movedViewport, setViewport] = useState<Viewport>();
   const size = { widthPx: width, heightPx: height };
-  const viewport = movedViewport
-    ? { ...movedViewport, ...size }
-    : fitViewport(fittedBounds, size, PLAN_PADDING_PX);
+  const hasButtonRow = width < BUTTON_COLUMN_MIN_WIDTH_PX;
+  const fittedSize = hasButtonRow ? { ...size, heightPx: height - BUTTON_ROW_HEIGHT_PX } : size;
+  const viewport = {
+    ...(movedViewport ?? fitViewport(fittedBounds, fittedSize, PLAN_PADDING_PX)),
+    ...size,
+  };
   const gestureProps = usePointerGestures(viewport, setViewport, handlers);
 
   const zoomWithWheel = useEffectEvent((event: WheelEvent, surface: Element) => {
@@ -83,7 +88,7 @@ export function PlanCanvas({
         {width > 0 && <SceneImage scene={buildScene(viewport)} size={size} label={label} />}
       </div>
       <Paper pos="absolute" right={12} bottom={12} shadow="sm" radius="lg" withBorder>
-        <Flex direction={{ sm: 'column' }}>
+        <Flex direction={hasButtonRow ? 'row' : 'column'}>
           <IconButton
             icon={mdiPlus}
             label="Zoom in"
