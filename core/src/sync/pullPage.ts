@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit';
 import type { SyncRequest, SyncResponse, VersionedRecord } from '../api/sync';
 import { isIndexRecord } from '../records/syncedRecord';
 
-export const RECORDS_PER_PULL = 2000;
+export const RECORDS_PER_PULL = 5000;
 
 /** The length of `recentProjectIds` in a company with that many projects. */
 export const RECENT_PROJECT_COUNT = 100;

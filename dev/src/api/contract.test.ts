@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  createTombstone,
   LIMITS,
   RECORDS_PER_PULL,
   signInResponseSchema,
@@ -134,7 +135,10 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, startBackend) => {
 
   test('pages a pull', async () => {
     const { project, survey } = await pushProject();
-    const readings = range(RECORDS_PER_PULL + 1).map((index) => buildReading(survey, index, 1));
+    // Tombstones, because a page is longer than a survey's limit of readings.
+    const readings = range(RECORDS_PER_PULL + 1).map((index) =>
+      createTombstone(buildReading(survey, index, 1)),
+    );
     for (const batch of chunk(readings, LIMITS.changesPerSync)) await field.pushRecords(batch);
     const first = await office.postSync({ projectCursors: { [project.id]: 0 } });
     const second = await office.postSync({ projectCursors: first.projectCursors });
