@@ -88,6 +88,12 @@ describe('when the plan is opened to show a pin', () => {
     expect(screen.getByRole('button', { name: 'Photos' })).toBeOnTheScreen();
   });
 
+  it('restores the draft when its tool is selected', async () => {
+    await pressButton('Done');
+    await pressButton('Room');
+    expect(await screen.findByText(/2 corners/)).toBeOnTheScreen();
+  });
+
   it('restores the draft the next time', async () => {
     await reopenPlan();
     expect(screen.getByText(/2 corners/)).toBeOnTheScreen();

@@ -41,26 +41,27 @@ export function useStoredDraft({ state, dispatch }: PlanEditor): void {
       await keyValueStore.removeItem(storageKey);
       return;
     }
-    // The record that the route selects stays in view, and the draft stays stored.
-    if (focusId !== undefined) return;
     dispatch({ type: 'restoreDraft', tool, points });
     canvas.fitBounds(getEditorBounds(content, points));
   });
+  // The record that the route selects stays in view until the user chooses to draw.
+  const isDeferred = focusId !== undefined && !isDraftTool(state, content.plan);
   useEffect(() => {
-    let isMounted = true;
+    if (isDeferred) return undefined;
+    let isCurrent = true;
     keyValueStore
       .getItem(storageKey)
       .then(async (json) => {
-        if (isMounted && json !== null) await restoreDraft(json);
+        if (isCurrent && json !== null) await restoreDraft(json);
       })
       .catch((error: unknown) => {
         reportError(crashReporter, 'readPlanDraft', error);
         showErrorToast('Couldn’t load the unfinished shape.');
       });
     return () => {
-      isMounted = false;
+      isCurrent = false;
     };
-  }, [keyValueStore, crashReporter, storageKey]);
+  }, [keyValueStore, crashReporter, storageKey, isDeferred]);
 
   // The editor starts without a draft, which must not erase the stored one.
   const writtenJsonRef = useRef(draftJson);
