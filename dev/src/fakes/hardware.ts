@@ -41,6 +41,6 @@ export function createFakeHardware(
     depthScanner: UNSUPPORTED_DEPTH_SCANNER,
     haptics: { signalSnap: noop, signalSuccess: noop, signalError: noop },
     wakeLock: { acquireLock: () => noop },
-    deviceInfo: { appVersion: '1.0.0', description: 'Development device' },
+    deviceInfo: { appVersion: 'Preview', description: 'Development device' },
   };
 }
